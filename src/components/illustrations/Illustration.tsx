@@ -21,7 +21,7 @@ export function Illustration({ name, size = 170 }: IllustrationProps): ReactElem
 
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      <ArtworkSvg artwork={drawIllustration(name, theme.colors.primaryContainer)} />
+      <ArtworkSvg artwork={drawIllustration(name, theme.dark)} />
     </View>
   );
 }
