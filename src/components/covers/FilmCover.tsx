@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { drawCustomFilmCover } from '../../styles/artwork/film/filmArtwork';
+import { drawCustomFilmCover, type CustomFilm } from '../../styles/artwork/film/customFilmArtwork';
 import { Cover } from './Cover';
 
 interface FilmCoverProps {
-  stock: { brand: string; model: string; iso: number | null; coverAsset: string | null };
+  stock: CustomFilm & { coverAsset: string | null };
   size?: number;
 }
 

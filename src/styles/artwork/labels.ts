@@ -1,6 +1,6 @@
 import type { Label } from './shapes';
 
-/** Where a label goes and how far it may shrink. */
+/** The position of a label and the limits of its size. */
 export interface LabelBox {
   x: number;
   y: number;
@@ -11,16 +11,17 @@ export interface LabelBox {
   tracking: number;
 }
 
-export const ELLIPSIS = '…';
+const ELLIPSIS = '…';
 
 /** Upper bounds of the advance widths of Barlow Condensed Bold, in em. The first match applies. */
 const GLYPH_WIDTHS: [RegExp, number][] = [
-  [/[ I.,:;'!|]/, 0.24],
-  [/[1()-]/, 0.34],
-  [/[W%@ÆŒ…]/, 0.8],
+  [/[ I.,;'|]/, 0.24],
+  [/[1!:()-]/, 0.34],
+  [/[02356789EFJLSZ]/, 0.46],
+  [/[4AKNV]/, 0.52],
   [/[M&#]/, 0.62],
-  [/N/, 0.52],
-  [/[\u0020-\u017f]/, 0.485],
+  [/[W%@ÆŒ…]/, 0.8],
+  [/[\u0020-\u017f]/, 0.48],
 ];
 /** Other scripts use the system font, in which a Chinese character is 1 em wide. */
 const FALLBACK_GLYPH_WIDTH = 1;
@@ -29,27 +30,47 @@ function getGlyphWidth(character: string): number {
   return GLYPH_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? FALLBACK_GLYPH_WIDTH;
 }
 
-/** Estimates a width in em. SVG text cannot be measured before it is rendered. */
-function estimateWidth(characters: string[], tracking: number): number {
-  return characters.reduce((width, character) => width + getGlyphWidth(character) + tracking, 0);
+/** Estimates a width in em, because SVG text cannot be measured before it is rendered. */
+function estimateWidth(text: string, tracking: number): number {
+  return Array.from(text).reduce(
+    (width, character) => width + getGlyphWidth(character) + tracking,
+    0,
+  );
 }
 
-function truncateText(text: string, maxEmWidth: number, tracking: number): string {
-  const characters = Array.from(text);
-  if (estimateWidth(characters, tracking) <= maxEmWidth) return text;
+function canFitText(text: string, box: LabelBox): boolean {
+  return estimateWidth(text, box.tracking) * box.minFontSize <= box.maxWidth;
+}
 
-  const overflowIndex = characters.findIndex(
-    (_, index) =>
-      estimateWidth([...characters.slice(0, index + 1), ELLIPSIS], tracking) > maxEmWidth,
-  );
-  return characters.slice(0, overflowIndex).join('').trimEnd() + ELLIPSIS;
+/** Returns the longest prefix of `text` that fits `box` together with `suffix`. */
+function getFittingPrefix(text: string, box: LabelBox, suffix = ''): string {
+  let prefix = '';
+  for (const character of text) {
+    if (!canFitText(prefix + character + suffix, box)) break;
+    prefix += character;
+  }
+  return prefix;
+}
+
+/** Splits `text` in two if it does not fit `box`, at a space if there is one. */
+export function wrapText(text: string, box: LabelBox): [string] | [string, string] {
+  if (canFitText(text, box)) return [text];
+
+  const prefixLength = getFittingPrefix(text, box).length;
+  const spaceIndex = text.lastIndexOf(' ', prefixLength);
+  const breakIndex = spaceIndex > 0 ? spaceIndex : prefixLength;
+  return [text.slice(0, breakIndex), text.slice(breakIndex).trimStart()];
 }
 
 /** Shrinks `text` to fit `box`, and truncates it if it is still too wide at `minFontSize`. */
 export function fitLabel(text: string, box: LabelBox, fill: string): Label {
-  const visibleText = truncateText(text, box.maxWidth / box.minFontSize, box.tracking);
-  const emWidth = estimateWidth(Array.from(visibleText), box.tracking);
-  const fontSize = Math.min(box.maxFontSize, box.maxWidth / emWidth);
+  const visibleText = canFitText(text, box)
+    ? text
+    : getFittingPrefix(text, box, ELLIPSIS).trimEnd() + ELLIPSIS;
+  const fontSize = Math.min(
+    box.maxFontSize,
+    box.maxWidth / estimateWidth(visibleText, box.tracking),
+  );
   const letterSpacing = box.tracking * fontSize;
   return { text: visibleText, x: box.x, y: box.y, fontSize, letterSpacing, fill };
 }

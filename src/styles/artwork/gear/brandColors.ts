@@ -18,7 +18,7 @@ const BRAND_COLORS = new Map([
   ['nikon', '#F5C814'],
   ['olympus', '#30489E'],
   ['pentax', '#C9385A'],
-  ['polaroid', '#2E9BE6'],
+  ['polaroid', '#1478BE'],
   ['ricoh', '#C8452A'],
   ['rollei', '#8A9985'],
   ['sekonic', '#F29A2E'],

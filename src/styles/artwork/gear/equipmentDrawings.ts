@@ -11,13 +11,13 @@ import {
 import { drawDial, drawKnurling, materials } from './parts';
 
 const { lightChrome, chrome, darkChrome, steel, graphite, leather, black } = materials;
-const { lightGlass, reflection, cream, amber, red, green } = materials;
+const { reflection, cream, amber, red, green } = materials;
 
 /** Draws a lens from the side, standing on its mount. */
 export function drawLens(): Shape[] {
   return [
-    fillPath('M26 19Q50 2 74 19Z', lightGlass),
-    strokePath('M37 15.4Q42 13.2 48 12.9', reflection, 1.4),
+    fillPath('M26 19Q50 2 74 19Z', reflection),
+    strokePath('M37 15.4Q42 13.2 48 12.9', lightChrome, 1.4),
     fillRect(33, 84, 34, 6, darkChrome, 1.5),
     fillRect(28, 80, 44, 6, lightChrome, 1.5),
     fillRect(23, 22, 54, 50, black),
