@@ -8,7 +8,6 @@ import {
   outlineShape,
   repeatShape,
   strokePath,
-  transformShapes,
   type Shape,
 } from '../../src/styles/artwork/shapes';
 
@@ -42,8 +41,8 @@ export const pinstripe: FilmLayout = {
 
 export const arc: FilmLayout = {
   drawShapes: ({ header, body }) => [
-    fillPath('M0 0H100V45Q46 20 0 37Z', header),
-    strokePath('M-2 33.8Q46 16 102 41.5', body, 1.2),
+    fillPath('M0 0H100V40Q48 21 0 37Z', header),
+    strokePath('M-2 33.8Q48 17 102 36.8', body, 1.2),
   ],
 };
 
@@ -78,11 +77,13 @@ export const panel: FilmLayout = {
   speedBox: { maxWidth: 70 },
 };
 
-export const hatching: FilmLayout = {
+export const sideBars: FilmLayout = {
   drawShapes: ({ header, accent }) => [
-    ...repeatShape(9, (index) => fillPath(`M${12 * index + 2} 27h6l-6 8h-6Z`, accent)),
     drawHeader(header),
+    fillRect(0, 28, 100, 2.5, accent),
+    ...repeatShape(5, (index) => fillRect(81, 59.5 + 6.4 * index, 19, 1 + index, accent)),
   ],
+  speedBox: { maxWidth: 68 },
 };
 
 export const stepWedge: FilmLayout = {
@@ -111,6 +112,7 @@ export const triangles: FilmLayout = {
     drawHeader(header),
   ],
   lineBox: { maxWidth: 72 },
+  speedBox: { maxWidth: 72 },
 };
 
 export const halftone: FilmLayout = {
@@ -134,17 +136,15 @@ export const rings: FilmLayout = {
   speedBox: { maxWidth: 68 },
 };
 
-export const rays: FilmLayout = {
+export const slashes: FilmLayout = {
   drawShapes: ({ header, accent }) => [
-    ...repeatShape(5, (index) =>
-      transformShapes(`rotate(${19 * index} 100 100)`, [
-        fadeShape(fillPath('M100 100L-40 94V70Z', accent), 0.13),
-      ]),
+    ...repeatShape(3, (index) =>
+      fadeShape(fillPath(`M${86 - 9 * index} 100l40 -80h6l-40 80Z`, accent), 0.45 ** index),
     ),
-    fillCircle(100, 100, 21, accent),
     drawHeader(header),
   ],
-  speedBox: { maxWidth: 66 },
+  lineBox: { maxWidth: 76 },
+  speedBox: { maxWidth: 62 },
 };
 
 export const slideMount: FilmLayout = {
@@ -179,6 +179,6 @@ export const instantPrint: FilmLayout = {
     fillRect(15, 31, 70, 42, body),
   ],
   lineBox: { x: 15, y: 88.5, maxWidth: 70, maxFontSize: 14.5 },
-  speedBox: { x: 20, y: 66, maxWidth: 60, maxFontSize: 40 },
+  speedBox: { x: 23.5, y: 66, maxWidth: 58, maxFontSize: 40 },
   lineBackground: PRINT_COLOR,
 };

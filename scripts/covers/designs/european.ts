@@ -10,7 +10,7 @@ export const europeanDesigns = [
   ]),
   ...defineSeries(layouts.rings, '#C5C8CC', [
     ['rollei-retro-80s', 'Retro', '#383D42', '#8FE08A', '80S'],
-    ['rollei-retro-400s', 'Retro', '#383D42', '#FFA64D', '400S'],
+    ['rollei-retro-400s', 'Retro', '#3D332C', '#FFA64D', '400S'],
   ]),
   ...defineSeries(layouts.arc, '#C5C8CC', [
     ['rollei-superpan-200', 'Superpan', '#5D3591', WHITE],
@@ -38,7 +38,7 @@ export const europeanDesigns = [
   ...defineSeries(layouts.slideMount, '#172858', [
     ['foma-fomapan-r-100', 'Fomapan R', '#CDD1D6', '#172858'],
   ]),
-  ...defineSeries(layouts.hatching, BLACK, [
+  ...defineSeries(layouts.sideBars, BLACK, [
     ['ferrania-p30', 'P30', '#F6C928', BLACK],
     ['ferrania-p33', 'P33', '#F3EFE6', BLACK],
     ['ferrania-orto-50', 'Orto', '#22753F', WHITE],

@@ -6,10 +6,10 @@ const GREEN = '#0B7F4A';
 
 export const fujifilmDesigns = [
   ...defineSeries(layouts.arc, GREEN, [
-    ['fujifilm-200', 'Color', '#FAF7F2', '#C21D72'],
-    ['fujifilm-400', 'Color', '#E3F0FC', '#1557B8'],
+    ['fujifilm-200', 'Color', '#C21D72', WHITE],
+    ['fujifilm-400', 'Color', '#CFE6FB', '#1557B8'],
   ]),
-  ...defineSeries(layouts.hatching, GREEN, [
+  ...defineSeries(layouts.sideBars, GREEN, [
     ['fujifilm-c200', 'Fujicolor', '#5B2F91', WHITE, 'C200'],
     ['fujifilm-fujicolor-100', 'Fujicolor', '#FAF7F2', '#CE2229'],
   ]),

@@ -29,7 +29,7 @@ export const harmanDesigns = [
     ['kentmere-pan-200', 'Pan', '#FFD83F', '#172C6B'],
     ['kentmere-pan-400', 'Pan', '#B51F74', WHITE],
   ]),
-  ...defineSeries(layouts.rays, BLACK, [
+  ...defineSeries(layouts.slashes, BLACK, [
     ['harman-phoenix-200', 'Phoenix', '#FF8A24', '#5E0D08'],
     ['harman-phoenix-ii', 'Phoenix II', '#162F6E', '#8CCEFF'],
     ['harman-red-125', 'Red', '#BE1B20', WHITE],

@@ -24,7 +24,7 @@ export const kodakDesigns = [
   ...defineSeries(layouts.wave, YELLOW, [
     ['kodak-colorplus-200', 'ColorPlus', '#FFF3D4', '#C9271F'],
   ]),
-  ...defineSeries(layouts.hatching, YELLOW, [
+  ...defineSeries(layouts.sideBars, YELLOW, [
     ['kodak-kodacolor-100', 'Kodacolor', '#B3201C', '#FFF0C7'],
     ['kodak-kodacolor-200', 'Kodacolor', BLACK, '#FFCB45'],
   ]),

@@ -4,9 +4,9 @@ import { defineSeries } from './defineSeries';
 
 export const lomographyDesigns = [
   ...defineSeries(layouts.halftone, '#FAF6EC', [
-    ['lomography-color-negative-100', 'Color Negative', '#C64A0C', WHITE],
-    ['lomography-color-negative-400', 'Color Negative', '#1668C2', WHITE],
-    ['lomography-color-negative-800', 'Color Negative', '#14633A', '#CDF564'],
+    ['lomography-color-negative-100', 'Color Neg', '#C64A0C', WHITE],
+    ['lomography-color-negative-400', 'Color Neg', '#1668C2', WHITE],
+    ['lomography-color-negative-800', 'Color Neg', '#14633A', '#CDF564'],
   ]),
   ...defineSeries(layouts.rings, BLACK, [
     ['lomography-lomochrome-purple', 'Purple', '#62279A', '#FFB0DE'],
@@ -14,10 +14,10 @@ export const lomographyDesigns = [
     ['lomography-lomochrome-metropolis', 'Metropolis', '#E3C93F', BLACK],
     ['lomography-lomochrome-color-92', "Color '92", '#F7F2E8', '#B52B4D'],
   ]),
-  ...defineSeries(layouts.rays, '#FF9A2E', [
+  ...defineSeries(layouts.slashes, '#FF9A2E', [
     ['lomography-redscale-xr', 'Redscale XR', '#9E1A14', '#FFC46B'],
   ]),
-  ...defineSeries(layouts.hatching, '#FAF6EC', [
+  ...defineSeries(layouts.sideBars, '#FAF6EC', [
     ['lomography-tiger-200', 'Color Tiger', '#535B1E', '#FFCB6B'],
     ['lomography-orca-100', 'B&W Orca', BLACK, WHITE],
   ]),

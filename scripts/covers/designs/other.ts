@@ -11,13 +11,13 @@ export const otherDesigns = [
   ]),
   ...defineSeries(layouts.diagonal, '#D3D7DB', [
     ['lucky-c200', 'Color', '#B81B22', '#CFF7C9', 'C200'],
-    ['lucky-c400', 'Color', '#7E1020', WHITE, 'C400'],
+    ['lucky-c400', 'Color', '#6E0F1E', '#DDE1E6', 'C400'],
   ]),
   ...defineSeries(layouts.halftone, BLACK, [
     ['lucky-shd-100', 'SHD', '#F6F6F3', BLACK],
     ['lucky-shd-400', 'SHD', '#C9CED3', '#0C5630'],
   ]),
-  ...defineSeries(layouts.rays, '#EFE7D2', [
+  ...defineSeries(layouts.slashes, '#EFE7D2', [
     ['shanghai-gp3-100', 'GP3', '#101D24', '#4DD5F0'],
     ['shanghai-gp3-400', 'GP3', BLACK, WHITE],
   ]),

@@ -52,13 +52,15 @@ function getFittingPrefix(text: string, box: LabelBox, suffix = ''): string {
   return prefix;
 }
 
-/** Splits `text` in two if it does not fit `box`, at a space if there is one. */
+/** Splits `text` in two if it does not fit `box`, at a space or else near the middle. */
 export function wrapText(text: string, box: LabelBox): [string] | [string, string] {
   if (canFitText(text, box)) return [text];
 
   const prefixLength = getFittingPrefix(text, box).length;
   const spaceIndex = text.lastIndexOf(' ', prefixLength);
-  const breakIndex = spaceIndex > 0 ? spaceIndex : prefixLength;
+  const characters = Array.from(text);
+  const middleIndex = characters.slice(0, Math.ceil(characters.length / 2)).join('').length;
+  const breakIndex = spaceIndex > 0 ? spaceIndex : Math.min(middleIndex, prefixLength);
   return [text.slice(0, breakIndex), text.slice(breakIndex).trimStart()];
 }
 

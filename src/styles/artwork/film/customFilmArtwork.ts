@@ -11,7 +11,7 @@ export interface CustomFilm {
 
 const HEADER_COLOR = '#EFE8D8';
 
-const WRAPPED_LINE_BOX: LabelBox = { ...LINE_BOX, minFontSize: 13, maxFontSize: 13 };
+const WRAPPED_LINE_BOX: LabelBox = { ...LINE_BOX, minFontSize: 12.5, maxFontSize: 12.5 };
 const LARGE_NAME_BOX: LabelBox = { ...LINE_BOX, y: 87, minFontSize: 19, maxFontSize: 34 };
 
 function drawNameAndSpeed(name: string, iso: number): Label[] {

@@ -11,7 +11,7 @@ import {
 import { drawDial, drawKnurling, materials } from './parts';
 
 const { lightChrome, chrome, darkChrome, steel, graphite, leather, black } = materials;
-const { reflection, cream, amber, red, green } = materials;
+const { reflection, cream, tan, amber, red, green } = materials;
 
 /** Draws a lens from the side, standing on its mount. */
 export function drawLens(): Shape[] {
@@ -110,7 +110,7 @@ export function drawCameraBag(): Shape[] {
   const buckles = repeatShape(2, (index) => {
     const x = 29 + 34 * index;
     return [
-      fillRect(x, 35, 8, 41, amber, 1.5),
+      fillRect(x, 35, 8, 41, tan, 1.5),
       outlineShape(fillRect(x - 1.2, 58, 10.4, 9, lightChrome, 1.8), 1.8),
       strokePath(`M${x + 4} 58v5`, steel, 1.4),
       fillCircle(x + 4, 71.5, 0.9, leather),

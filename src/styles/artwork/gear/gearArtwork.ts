@@ -18,7 +18,7 @@ const COVER_BRAND_BOX: LabelBox = {
 const BANNER_BRAND_BOX: LabelBox = {
   x: 9,
   y: 17,
-  maxWidth: 58,
+  maxWidth: 52,
   maxFontSize: 12,
   minFontSize: 7,
   tracking: 0.08,

@@ -20,6 +20,7 @@ export const materials = {
   lightGlass: '#3774AD',
   reflection: '#C4E2FF',
   cream: '#F6F0E2',
+  tan: '#C4844A',
   amber: '#FFC24B',
   red: '#E2483A',
   green: '#3FA877',
