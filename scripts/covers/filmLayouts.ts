@@ -179,6 +179,6 @@ export const instantPrint: FilmLayout = {
     fillRect(15, 31, 70, 42, body),
   ],
   lineBox: { x: 15, y: 88.5, maxWidth: 70, maxFontSize: 14.5 },
-  speedBox: { x: 23.5, y: 66, maxWidth: 58, maxFontSize: 40 },
+  speedBox: { x: 22.8, y: 66, maxWidth: 58, maxFontSize: 40 },
   lineBackground: PRINT_COLOR,
 };

@@ -32,7 +32,7 @@ export function drawIllustration(name: IllustrationName, isDarkTheme: boolean): 
   return {
     width: 170,
     height: 170,
-    shapes: [fillCircle(85, 85, 76, colors.disc), ...SCENE_BY_NAME[name](colors)],
+    shapes: [fillCircle(85, 85, 79, colors.disc), ...SCENE_BY_NAME[name](colors)],
     labels: [],
   };
 }
