@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { spacing } from '../../styles/metrics';
+import { Illustration, type IllustrationName } from '../illustrations/Illustration';
+import { AppButton } from './AppButton';
+import { SecondaryText } from './SecondaryText';
+
+const SHORT_SCREEN_HEIGHT = 700;
+
+interface EmptyStateAction {
+  label: string;
+  icon?: string;
+  onPress: () => void;
+}
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  message: string;
+  action?: EmptyStateAction;
+  secondaryAction?: EmptyStateAction;
+}
+
+/** An empty, no-results, error or permission state. It fills its parent. */
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  action,
+  secondaryAction,
+}: EmptyStateProps): ReactNode {
+  const { height } = useWindowDimensions();
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      <Illustration name={illustration} size={height < SHORT_SCREEN_HEIGHT ? 112 : 170} />
+      <Text role="heading" variant="headlineSmall" style={styles.text}>
+        {title}
+      </Text>
+      <SecondaryText variant="bodyMedium" style={styles.text}>
+        {message}
+      </SecondaryText>
+      <View style={styles.actions}>
+        {action && <AppButton {...action} />}
+        {secondaryAction && <AppButton variant="text" {...secondaryAction} />}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.xl,
+  },
+  text: { textAlign: 'center', maxWidth: 320 },
+  actions: { minWidth: 220, marginTop: spacing.md, gap: spacing.sm },
+});

@@ -1,0 +1,84 @@
+import { Fragment, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Divider, IconButton, Menu } from 'react-native-paper';
+
+import { MIN_TOUCH_SIZE, radius, spacing } from '../../styles/metrics';
+import { useAppTheme } from '../../styles/theme';
+import { DecorativeIcon } from './DecorativeIcon';
+import { ListRow } from './ListRow';
+import { SectionLabel } from './SectionLabel';
+
+export interface MenuSection {
+  title?: string;
+  items: { label: string; icon?: string; isChecked?: boolean; onPress: () => void }[];
+}
+
+interface ToolbarMenuProps {
+  icon: string;
+  label: string;
+  sections: MenuSection[];
+}
+
+/** A round button that opens a menu. */
+export function ToolbarMenu({ icon, label, sections }: ToolbarMenuProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const [isOpen, setIsOpen] = useState(false);
+
+  const button = (
+    <IconButton
+      mode="outlined"
+      icon={icon}
+      size={22}
+      iconColor={colors.onSurface}
+      accessibilityLabel={label}
+      onPress={() => setIsOpen(true)}
+      style={[styles.button, { borderColor: colors.outlineVariant }]}
+    />
+  );
+
+  return (
+    <Menu
+      visible={isOpen}
+      onDismiss={() => setIsOpen(false)}
+      anchor={button}
+      anchorPosition="bottom"
+      overlayAccessibilityLabel={t('common.close')}
+      contentStyle={styles.menu}
+    >
+      {sections.map(({ title, items }, sectionIndex) => (
+        <Fragment key={sectionIndex}>
+          {sectionIndex > 0 && <Divider />}
+          {title !== undefined && (
+            <View style={styles.title}>
+              <SectionLabel label={title} />
+            </View>
+          )}
+          {items.map((item) => (
+            <ListRow
+              key={item.label}
+              role="menuitem"
+              aria-selected={item.isChecked}
+              title={item.label}
+              icon={item.icon}
+              trailing={
+                item.isChecked ? <DecorativeIcon name="check" color={colors.primary} /> : null
+              }
+              onPress={() => {
+                setIsOpen(false);
+                item.onPress();
+              }}
+            />
+          ))}
+        </Fragment>
+      ))}
+    </Menu>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, borderRadius: radius.pill, margin: 0 },
+  menu: { width: 256, borderRadius: radius.card },
+  title: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+});

@@ -1,0 +1,56 @@
+import { endOfDay } from 'date-fns/endOfDay';
+import { parseISO } from 'date-fns/parseISO';
+import { useMemo, type ReactNode } from 'react';
+import { DatePickerModal, en, registerTranslation, zh } from 'react-native-paper-dates';
+
+import { useAppSelector } from '../../store/hooks';
+import { selectSettings } from '../../store/selectors';
+import { getCalendarDate } from '../../utils/dates';
+
+registerTranslation('en', en);
+registerTranslation('zh', zh);
+
+const FIRST_YEAR = 1930;
+
+interface CalendarDialogProps {
+  title: string;
+  date: string | null;
+  minDate?: string | null;
+  maxDate: string;
+  onChange: (calendarDate: string) => void;
+  onDismiss: () => void;
+}
+
+/** Picks a calendar date. It is open while it is mounted. */
+export function CalendarDialog({
+  title,
+  date,
+  minDate,
+  maxDate,
+  onChange,
+  onDismiss,
+}: CalendarDialogProps): ReactNode {
+  const { language } = useAppSelector(selectSettings);
+  // The modal resets its selection whenever it receives a new Date object.
+  const initialDate = useMemo(() => parseISO(date ?? maxDate), [date, maxDate]);
+  const endDate = endOfDay(parseISO(maxDate));
+
+  return (
+    <DatePickerModal
+      visible
+      mode="single"
+      locale={language}
+      label={title}
+      date={initialDate}
+      validRange={{ startDate: minDate ? parseISO(minDate) : undefined, endDate }}
+      startYear={FIRST_YEAR}
+      endYear={endDate.getFullYear()}
+      presentationStyle="pageSheet"
+      onDismiss={onDismiss}
+      onConfirm={({ date: selectedDate }) => {
+        onDismiss();
+        if (selectedDate) onChange(getCalendarDate(selectedDate));
+      }}
+    />
+  );
+}
