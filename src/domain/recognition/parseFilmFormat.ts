@@ -1,15 +1,15 @@
 import type { FilmFormat } from '../formats';
 import { joinFoldedLines } from './joinFoldedLines';
 
-/** Matches `size` unless it is part of a longer code ("CAT 120 4567") or a quantity ("120 ml"). */
-function buildSizePattern(size: string): RegExp {
-  const before = '(?<![\\d#]|\\d[-/.]|\\d{3} |(?:iso|asa|cat|no\\.?) ?)';
-  const after = '(?!\\d|[-/.]\\d| \\d{4}| \\d{3} \\d| ?(?:°|%|(?:mm|ml|m|g|ft|sec|min)\\b))';
-  return new RegExp(`${before}(?:${size})${after}`);
-}
+/** A speed before the size, as in "Portra 400 120", does not make the size part of a code. */
+const SPEED_ENDING = '00|125|160|250|320';
 
-/** A speed that ends a name, as in "Portra 400 120", which is no part of a code. */
-const SPEED_AFTER_NAME = /(?<=[a-z] ?)(?<!cat )(?:[1248]00|125|160|320|1600|3200)(?= )/g;
+/** Matches `size` unless it is part of a code ("CAT 120 4567") or a quantity ("120 ml"). */
+function buildSizePattern(size: string): RegExp {
+  const before = `(?<![a-z\\d]|\\d[-/.]|\\d{3}(?<!${SPEED_ENDING}) |\\b(?:iso|asa|cat|no)\\.? )`;
+  const after = '(?!\\d|[-/.]\\d| \\d{3}[ \\d]| ?(?:°|%|(?:mm|ml|m|g|ft|sec|min)\\b))';
+  return new RegExp(before + size + after);
+}
 
 const FORMAT_PATTERNS: readonly [FilmFormat, RegExp][] = [
   ['135', buildSizePattern('135')],
@@ -26,7 +26,7 @@ const FORMAT_PATTERNS: readonly [FilmFormat, RegExp][] = [
 
 /** Returns the format in the recognized `lines` of a film box; null when absent or conflicting. */
 export function parseFilmFormat(lines: readonly string[]): FilmFormat | null {
-  const text = joinFoldedLines(lines).replace(SPEED_AFTER_NAME, '$&;');
+  const text = joinFoldedLines(lines);
   const [format, ...otherFormats] = FORMAT_PATTERNS.filter(([, pattern]) => pattern.test(text)).map(
     ([matchedFormat]) => matchedFormat,
   );

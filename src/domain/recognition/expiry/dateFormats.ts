@@ -1,5 +1,5 @@
 import { replaceLookalikes } from '../misreads';
-import { parseMisreadMonthName, parseMonthName } from './monthNames';
+import { parseMisreadMonthName, parseMonthName, parseRomanMonth } from './monthNames';
 
 /**
  * What a match needs to count as a date: nothing, a line without other words, or an expiry label.
@@ -18,11 +18,13 @@ const ZERO = '[0oq]';
 const ONE = '[1il|!]';
 const TWO = '[2z]';
 const DIGIT = '[\\doil|!zsb]';
-const MONTH_DIGITS = `(?:${ZERO}${DIGIT}|${ONE}(?:${ZERO}|${ONE}|${TWO}))`;
+// "II" is the Roman 2, not a misread 11.
+const MONTH_DIGITS = `(?!ii)(?:${ZERO}${DIGIT}|${ONE}(?:${ZERO}|${ONE}|${TWO}))`;
 
 const YEAR = `(?<year>(?:${ONE}9|${TWO}${ZERO})${DIGIT}{2})`;
-const SHORT_YEAR = '(?<year>\\d\\d)';
-const SHORT_YEAR_ABOVE_12 = '(?<year>1[3-9]|[2-9]\\d)';
+// "04/20" may be the start of "04/2027".
+const SHORT_YEAR = '(?!19|20)(?<year>\\d\\d)';
+const SHORT_YEAR_ABOVE_12 = `(?!0|1[0-2])${SHORT_YEAR}`;
 const MONTH = `(?<month>${MONTH_DIGITS}|[1-9])`;
 const PADDED_MONTH = `(?<month>${MONTH_DIGITS})`;
 const MONTH_NAME = '(?<month>[a-z]{3,10})';
@@ -62,10 +64,15 @@ export const DATE_FORMATS: readonly DateFormat[] = [
   defineFormat(`${DAY}\\. ?${MONTH}\\. ?${YEAR}`, 'label'),
   defineFormat(`${DAY_ABOVE_12}[-/]${MONTH}[-/]${YEAR}`, 'label'),
   defineFormat(`${MONTH}[-/]${DAY_ABOVE_12}[-/]${YEAR}`, 'label'),
-  // 03/2027, 10. 2023, 2025.09, 2007-4, 42/2026
-  defineFormat(`${MONTH}${SEPARATOR}${YEAR}`, 'none'),
-  defineFormat(`${YEAR}${SEPARATOR}${MONTH}`, 'none'),
+  // 03/2027, 10. 2023, 7/2027, 2025.09, 2007-4; but "1/2000" is a shutter speed.
+  defineFormat(`${PADDED_MONTH}${SEPARATOR}${YEAR}`, 'none'),
+  defineFormat(`(?!1/2000)${MONTH}[-/.]${YEAR}`, 'none'),
+  defineFormat(`${YEAR}${SEPARATOR}${PADDED_MONTH}`, 'none'),
+  defineFormat(`${YEAR}[-/.]${MONTH}`, 'none'),
+  defineFormat(`${YEAR}${SEPARATOR}${MONTH}`, 'ownLine'),
+  // 12/2026 misread as 42/2026 or 1272026; but 0112026 may be a misread D112026.
   defineFormat(`(?<month>[47][0-2])/${YEAR}`, 'ownLine', parseMonthWithMisreadOne),
+  defineFormat(`(?!011)${PADDED_MONTH}(?:${ONE}|7)${YEAR}`, 'ownLine'),
   // JUN 2012, 2012 JUN, SEF 1978
   defineFormat(`${MONTH_NAME}${NAME_SEPARATOR}${YEAR}`, 'none', parseMonthName),
   defineFormat(`${YEAR}${NAME_SEPARATOR}${MONTH_NAME}`, 'ownLine', parseMonthName),
@@ -75,11 +82,15 @@ export const DATE_FORMATS: readonly DateFormat[] = [
   defineFormat(`${YEAR}[ ,:] ?(?=.?\\d)${PADDED_MONTH}`, 'ownLine'),
   // D112026, Kodak's stamp
   defineFormat(`d${PADDED_MONTH}${YEAR}`, 'none'),
-  // JUN 30 2012, 20270930, 20247, 2024 7, 112026
+  // JUN 30 2012, 30-JUN-2012, JUN above 2012, XII-1991
   defineFormat(`${MONTH_NAME}\\.? ${DAY},? ${YEAR}`, 'label', parseMonthName),
+  defineFormat(`${DAY}[-/.]${MONTH_NAME}[-/.]${YEAR}`, 'label', parseMonthName),
+  defineFormat(`${MONTH_NAME}\\.?\\n${YEAR}`, 'label', parseMonthName),
+  defineFormat(`(?<month>[ivx]{1,4})${NAME_SEPARATOR}${YEAR}`, 'label', parseRomanMonth),
+  // 20270930, 20247, 2024 7, 112026, 1/2000
   defineFormat(`${YEAR}${PADDED_MONTH}[0-3]\\d`, 'label'),
   defineFormat(`${YEAR} ?${MONTH}`, 'label'),
-  defineFormat(`${MONTH} ?${YEAR}`, 'label'),
+  defineFormat(`${MONTH}(?:${SEPARATOR}| )?${YEAR}`, 'label'),
   // SEP 78, 09/91, 09.91, 91-09
   defineFormat(`${MONTH_NAME}${NAME_SEPARATOR}${SHORT_YEAR}`, 'label', parseMonthName),
   defineFormat(`${PADDED_MONTH} ?/ ?${SHORT_YEAR}`, 'label'),

@@ -1,78 +1,87 @@
-import { findDateLabels, isReferenceNumber, type DateLabel } from './dateLabels';
+import { findDateLabels, followsDateWord, isReferenceNumber, type DateLabel } from './dateLabels';
 import { findPrintedDates, type PrintedDate } from './findPrintedDates';
-import { getLineDistance } from './textSpan';
+import { getLineDistance, type TextSpan } from './textSpan';
 
-export interface ExpiryCandidate {
-  year: number;
-  month: number;
-  /** Ordinal: a candidate overrides all candidates with a lower value. */
+export interface ExpiryCandidate extends PrintedDate {
+  /** A value of `PRIORITY`. A candidate overrides all candidates with a lower value. */
   priority: number;
 }
 
+/** A "code" is a date that needs a label, such as "20247" or "09/91". */
+export const PRIORITY = {
+  dateOnLabelLine: 5,
+  codeOnLabelLine: 4,
+  dateNearLabel: 3,
+  codeNextToLabel: 2,
+  unlabelled: 1,
+  rejected: 0,
+};
+
 /** Translations and batch numbers come between a label and its date. */
 const MAX_LABEL_DISTANCE_LINES = 3;
-
-const PRIORITY = { labelOnSameLine: 4, labelNearby: 3, codeNextToLabel: 2, unlabelled: 1 };
 
 export function getMonthIndex({ year, month }: { year: number; month: number }): number {
   return year * 12 + month;
 }
 
-/** Returns the date on the line of `label`: the next one, else the one that it follows. */
-function findDateOnSameLine(
-  text: string,
-  label: DateLabel,
-  labels: readonly DateLabel[],
-  dates: readonly PrintedDate[],
-): PrintedDate | undefined {
-  const lineDates = dates.filter((date) => getLineDistance(text, label, date) === 0);
-  const nextDates = lineDates.filter((date) => date.start >= label.end);
-  const [firstDate] = lineDates;
-  if (!firstDate) return undefined;
-
-  // In "MFG/EXP 05/2024 05/2027", the dates follow in the order of the labels.
-  const followsOtherLabel = labels.some(
-    (other) =>
-      other.kind !== label.kind &&
-      other.start < label.start &&
-      label.start < firstDate.start &&
-      getLineDistance(text, other, label) === 0,
-  );
-  return followsOtherLabel ? nextDates[1] : (nextDates[0] ?? lineDates.at(-1));
+function getDistanceToNearest(span: TextSpan, others: readonly TextSpan[]): number {
+  return Math.min(...others.map((other) => getLineDistance(span, other)));
 }
 
-/** Finds the dates of the folded `text` that can be its expiry date. */
-export function findExpiryCandidates(text: string): ExpiryCandidate[] {
-  const dates = findPrintedDates(text).filter((date) => !isReferenceNumber(text, date));
-  if (dates.length === 0) return [];
+function assignPriorities(
+  text: string,
+  dates: readonly PrintedDate[],
+  expiryLabels: readonly DateLabel[],
+): ExpiryCandidate[] {
+  const labelsWithoutDate = expiryLabels.filter((label) => getDistanceToNearest(label, dates) > 0);
 
-  const labels = findDateLabels(text);
-  const candidates: ExpiryCandidate[] = dates
-    .filter((date) => !date.needsLabel)
-    .map((date) => ({ ...date, priority: PRIORITY.unlabelled }));
-  let productionMonthIndex = 0;
+  function getPriority(date: PrintedDate): number {
+    if (getDistanceToNearest(date, expiryLabels) === 0) {
+      return date.needsLabel ? PRIORITY.codeOnLabelLine : PRIORITY.dateOnLabelLine;
+    }
+    // Without an expiry label, "date:" may be the end of a misread production label.
+    if (followsDateWord(text, date)) return PRIORITY.rejected;
 
-  for (const label of labels) {
-    const sameLineDate = findDateOnSameLine(text, label, labels, dates);
-    const nearbyDates = dates.filter(
-      (date) =>
-        getLineDistance(text, label, date) <= (date.needsLabel ? 1 : MAX_LABEL_DISTANCE_LINES) &&
-        !labels.some((other) => getLineDistance(text, other, date) === 0),
-    );
-    const labelledDates = sameLineDate ? [sameLineDate] : nearbyDates;
-    if (labelledDates.length === 0) continue;
-    if (label.kind === 'production') {
-      const earliest = Math.min(...labelledDates.map(getMonthIndex));
-      productionMonthIndex = Math.max(productionMonthIndex, earliest);
-      continue;
-    }
-    for (const date of labelledDates) {
-      const nearbyPriority = date.needsLabel ? PRIORITY.codeNextToLabel : PRIORITY.labelNearby;
-      candidates.push({
-        ...date,
-        priority: sameLineDate ? PRIORITY.labelOnSameLine : nearbyPriority,
-      });
-    }
+    const distance = getDistanceToNearest(date, labelsWithoutDate);
+    if (date.needsLabel) return distance === 1 ? PRIORITY.codeNextToLabel : PRIORITY.rejected;
+    return distance <= MAX_LABEL_DISTANCE_LINES ? PRIORITY.dateNearLabel : PRIORITY.unlabelled;
   }
-  return candidates.filter((candidate) => getMonthIndex(candidate) > productionMonthIndex);
+
+  return dates.map((date) => ({ ...date, priority: getPriority(date) }));
+}
+
+/** Returns the date of a production `label`: on its line, else nearby, else any unlabelled one. */
+function findProductionDate(
+  label: DateLabel,
+  dates: readonly ExpiryCandidate[],
+): ExpiryCandidate | undefined {
+  const lineDates = dates.filter((date) => getLineDistance(label, date) === 0);
+  if (lineDates.length > 0) {
+    return lineDates.find((date) => date.start >= label.end) ?? lineDates.at(-1);
+  }
+
+  const earliestFirst = dates
+    .filter((date) => date.priority < PRIORITY.codeOnLabelLine)
+    .sort((left, right) => getMonthIndex(left) - getMonthIndex(right));
+  return (
+    earliestFirst.find((date) => getLineDistance(label, date) <= MAX_LABEL_DISTANCE_LINES) ??
+    earliestFirst.find((date) => date.priority === PRIORITY.unlabelled)
+  );
+}
+
+/** Finds the dates of the folded `text` that can be its expiry: those after any production date. */
+export function findExpiryCandidates(text: string): ExpiryCandidate[] {
+  const labels = findDateLabels(text);
+  const dates = assignPriorities(
+    text,
+    findPrintedDates(text).filter((date) => !isReferenceNumber(text, date)),
+    labels.filter((label) => label.kind === 'expiry'),
+  );
+  const productionDates = labels
+    .filter((label) => label.kind === 'production')
+    .flatMap((label) => findProductionDate(label, dates) ?? []);
+
+  return dates
+    .filter((date) => date.priority !== PRIORITY.rejected)
+    .filter((date) => productionDates.every((other) => getMonthIndex(date) > getMonthIndex(other)));
 }

@@ -1,6 +1,6 @@
 import { MIN_EXPIRY_YEAR } from '../../limits';
 import { DATE_FORMATS, parseDigits, type DateFormat } from './dateFormats';
-import { getMatchSpan, type TextSpan } from './textSpan';
+import { getLinePrefix, getMatchSpan, type TextSpan } from './textSpan';
 
 export interface PrintedDate extends TextSpan {
   year: number;
@@ -11,7 +11,7 @@ export interface PrintedDate extends TextSpan {
 }
 
 /** A word, or a number too short for a batch number. */
-const NON_BATCH_TEXT = /(?:^| )(?:[a-z©]{3,}|©|\d{1,2})[.,:]?(?: |$)/;
+const NON_BATCH_TEXT = /(?:^| )(?:[a-z©]{3,}|©|\d{1,2})[.,]?(?: |$)/;
 
 function parseYear(text: string): number {
   const year = parseDigits(text);
@@ -21,9 +21,8 @@ function parseYear(text: string): number {
 
 /** Whether the line of `span` holds nothing else but batch numbers. */
 function isOnOwnLine(text: string, span: TextSpan): boolean {
-  const textBefore = text.slice(text.lastIndexOf('\n', span.start) + 1, span.start);
-  const [textAfter = ''] = text.slice(span.end).split('\n', 1);
-  return !NON_BATCH_TEXT.test(textBefore) && !NON_BATCH_TEXT.test(textAfter);
+  const [lineSuffix = ''] = text.slice(span.end).split('\n', 1);
+  return !NON_BATCH_TEXT.test(getLinePrefix(text, span)) && !NON_BATCH_TEXT.test(lineSuffix);
 }
 
 function parseDate(text: string, match: RegExpExecArray, format: DateFormat): PrintedDate | null {

@@ -1,4 +1,4 @@
-import { countDifferences } from '../misreads';
+import { countDifferences, replaceLookalikes } from '../misreads';
 
 /** Folded month names in English, German, French, Spanish, Italian, Portuguese and Dutch. */
 const NAMES_BY_MONTH = [
@@ -16,7 +16,9 @@ const NAMES_BY_MONTH = [
   'dec december dez dezember decembre dic diciembre dicembre dezembro',
 ].map((names) => names.split(' '));
 
-const ENGLISH_ABBREVIATIONS = NAMES_BY_MONTH.map(([abbreviation = '']) => abbreviation);
+const ROMAN_MONTHS = 'i ii iii iv v vi vii viii ix x xi xii'.split(' ');
+
+export const ENGLISH_ABBREVIATIONS = NAMES_BY_MONTH.map(([abbreviation = '']) => abbreviation);
 
 /** Returns the month (1 to 12) of the folded `name`. */
 export function parseMonthName(name: string): number | null {
@@ -24,10 +26,19 @@ export function parseMonthName(name: string): number | null {
   return index === -1 ? null : index + 1;
 }
 
+export function parseRomanMonth(numeral: string): number | null {
+  return ROMAN_MONTHS.includes(numeral) ? ROMAN_MONTHS.indexOf(numeral) + 1 : null;
+}
+
 /** Returns the month of an abbreviation with one incorrect character, unless two months fit. */
 export function parseMisreadMonthName(name: string): number | null {
-  const [match, otherMatch] = ENGLISH_ABBREVIATIONS.filter(
+  const matches = ENGLISH_ABBREVIATIONS.filter(
     (abbreviation) => countDifferences(abbreviation, name) === 1,
   );
-  return match && !otherMatch ? parseMonthName(match) : null;
+  // "JUI" differs from JUN and from JUL in one letter, but resembles only JUL.
+  const match =
+    matches.length === 1
+      ? matches[0]
+      : matches.find((abbreviation) => replaceLookalikes(abbreviation) === replaceLookalikes(name));
+  return match ? parseMonthName(match) : null;
 }

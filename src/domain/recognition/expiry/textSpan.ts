@@ -1,15 +1,35 @@
-/** A range of character indexes; `end` is exclusive. */
 export interface TextSpan {
   start: number;
+  /** Exclusive. */
   end: number;
+  firstLineIndex: number;
+  lastLineIndex: number;
+}
+
+function countLineBreaks(text: string): number {
+  return text.split('\n').length - 1;
 }
 
 export function getMatchSpan(match: RegExpExecArray): TextSpan {
-  return { start: match.index, end: match.index + match[0].length };
+  const firstLineIndex = countLineBreaks(match.input.slice(0, match.index));
+  return {
+    start: match.index,
+    end: match.index + match[0].length,
+    firstLineIndex,
+    lastLineIndex: firstLineIndex + countLineBreaks(match[0]),
+  };
 }
 
-/** Counts the line breaks of `text` between two spans, in either order. */
-export function getLineDistance(text: string, left: TextSpan, right: TextSpan): number {
-  const gap = text.slice(Math.min(left.end, right.end), Math.max(left.start, right.start));
-  return gap.split('\n').length - 1;
+/** Counts the line breaks between two spans, in either order. */
+export function getLineDistance(left: TextSpan, right: TextSpan): number {
+  return Math.max(
+    0,
+    left.firstLineIndex - right.lastLineIndex,
+    right.firstLineIndex - left.lastLineIndex,
+  );
+}
+
+/** Returns the part of the line that precedes `span`. */
+export function getLinePrefix(text: string, span: TextSpan): string {
+  return text.slice(text.lastIndexOf('\n', span.start) + 1, span.start);
 }

@@ -1,13 +1,34 @@
 import type { FilmStock } from '../../../catalog/types';
+import { findPhrases, type MatchQuality } from './findPhrases';
+import type { StockIndex } from './stockIndex';
 
-export type Emulsion = 'colorNegative' | 'colorSlide' | 'blackAndWhite';
+type Emulsion = 'colorNegative' | 'colorSlide' | 'blackAndWhite';
+
+/** What the text of a box says about its film. */
+export interface BoxFacts {
+  qualityByPhrase: ReadonlyMap<string, MatchQuality>;
+  brands: string[];
+  speeds: number[];
+  emulsions: Emulsion[];
+}
+
+/** Names a company or a camera, not the film. */
+const MISLEADING_TEXT = /harman\stech\w*|(?:i-type|sx-70) cam\w*/g;
+const LETTER_O_IN_NUMBER = /(?<=\do*)o(?=o*(?:\d|\b))/g;
+
+/** The second brand that a box prints, in a web address or as the source of the film. */
+const SUPPLIER_BY_BRAND = new Map([
+  ['Kentmere', 'Ilford'],
+  ['CineStill', 'Kodak'],
+]);
 
 const SPEED = '(20|25|32|50|64|80|100|125|160|200|250|320|400|500|640|800|1000|1600|3200)';
+// A range, such as "ISO 100-400", states no speed.
 const SPEED_PATTERNS = [
-  new RegExp(`\\b(?:[il1][s5][o0]|asa|e\\.?[il1]\\.|ei)[ :]*${SPEED}(?!\\d)`, 'g'),
-  new RegExp(`\\b${SPEED} ?(?:iso|asa|/ ?[1-3]\\d ?°)`, 'g'),
+  new RegExp(`\\b(?:[il1][s5][o0]|asa|e\\.?[il1]\\.|ei)[ :]*${SPEED}(?!-?\\d)`, 'g'),
+  new RegExp(`\\b(?<!\\d-)${SPEED} ?(?:iso|asa|/ ?[1-3]\\d ?°)`, 'g'),
 ];
-const WORD_WITH_SPEED = new RegExp(`\\b([a-z]{3,}) ?${SPEED}(?!\\d)`, 'g');
+const WORD_WITH_SPEED = new RegExp(`\\b([a-z]{3,}) ?${SPEED}(?!-?\\d)`, 'g');
 
 const EMULSION_PATTERNS: readonly [Emulsion, RegExp][] = [
   ['colorNegative', /colou?r (?:negative|print)|farbnegativ|彩色负片|カラーネガ/],
@@ -16,7 +37,7 @@ const EMULSION_PATTERNS: readonly [Emulsion, RegExp][] = [
 ];
 
 /** Finds the film speeds in the folded `text`: "ISO 400", "400/27°", or after one of `keywords`. */
-export function findSpeeds(text: string, keywords: ReadonlySet<string>): number[] {
+function findSpeeds(text: string, keywords: ReadonlySet<string>): number[] {
   const labelledSpeeds = SPEED_PATTERNS.flatMap((pattern) =>
     Array.from(text.matchAll(pattern), ([, speed]) => Number(speed)),
   );
@@ -27,7 +48,7 @@ export function findSpeeds(text: string, keywords: ReadonlySet<string>): number[
 }
 
 /** Finds the emulsion types that the folded `text` mentions. */
-export function findEmulsions(text: string): Emulsion[] {
+function findEmulsions(text: string): Emulsion[] {
   return EMULSION_PATTERNS.filter(([, pattern]) => pattern.test(text)).map(
     ([emulsion]) => emulsion,
   );
@@ -36,4 +57,27 @@ export function findEmulsions(text: string): Emulsion[] {
 export function getEmulsion({ kind, process }: FilmStock): Emulsion {
   if (kind === 'bw' || process === 'B&W' || process === 'B&W reversal') return 'blackAndWhite';
   return kind === 'slide' || process === 'E-6' ? 'colorSlide' : 'colorNegative';
+}
+
+function findBrands(qualityByPhrase: BoxFacts['qualityByPhrase'], index: StockIndex): string[] {
+  const brands = new Set(
+    index.entries
+      .filter((entry) => entry.brandTexts.some((text) => qualityByPhrase.has(text)))
+      .map((entry) => entry.stock.brand),
+  );
+  for (const [brand, supplier] of SUPPLIER_BY_BRAND) {
+    if (brands.has(brand)) brands.delete(supplier);
+  }
+  return [...brands];
+}
+
+export function findBoxFacts(foldedText: string, index: StockIndex): BoxFacts {
+  const text = foldedText.replace(MISLEADING_TEXT, '').replace(LETTER_O_IN_NUMBER, '0');
+  const qualityByPhrase = findPhrases(text, index);
+  return {
+    qualityByPhrase,
+    brands: findBrands(qualityByPhrase, index),
+    speeds: findSpeeds(text, index.keywords),
+    emulsions: findEmulsions(text),
+  };
 }

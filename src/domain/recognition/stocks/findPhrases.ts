@@ -1,79 +1,86 @@
 import { countDifferences, replaceLookalikes } from '../misreads';
-import { splitNameWords, splitTokens } from './nameTokens';
-import { correctSpelling } from './spelling';
-import type { Phrase, StockIndex } from './stockIndex';
+import { buildCompactText, isInsideWord, isTokenSequence, type CompactText } from './compactText';
+import { isFragment } from './nameTokens';
+import { findSimilarTexts } from './spelling';
+import type { StockIndex } from './stockIndex';
 
-/** The text of a box without separators, so that split and run-together names read alike. */
-interface CompactText {
-  text: string;
-  searchKey: string;
-  tokenBoundaries: Set<number>;
-  lineBoundaries: number[];
-}
+export type MatchQuality = 'exact' | 'misread';
 
-export const EXACT_CONFIDENCE = 1;
-const MISREAD_CONFIDENCE = 0.8;
 const CHARACTERS_PER_MISREAD = 3;
-const MIN_MULTILINE_PHRASE_LENGTH = 5;
+const MIN_MISREAD_WORD_LENGTH = 5;
 
-function buildCompactText(foldedText: string, index: StockIndex): CompactText {
-  let text = '';
-  const tokenBoundaries = new Set([0]);
-  const lineBoundaries: number[] = [];
-  for (const line of foldedText.split('\n')) {
-    for (const word of splitNameWords(line)) {
-      for (const token of splitTokens(correctSpelling(word, index.spelling))) {
-        text += token;
-        tokenBoundaries.add(text.length);
-      }
-    }
-    lineBoundaries.push(text.length);
-  }
-  return { text, searchKey: replaceLookalikes(text), tokenBoundaries, lineBoundaries };
+/** Words of box texts that are one misread away from a name. */
+const ORDINARY_WORDS = new Set(
+  `della eternal externa insta natural nature porta portal previa rolle rolled rollen roller wollen`.split(
+    ' ',
+  ),
+);
+
+/** Whether `printedText` stands for itself: "500" is no misread "50D", nor "natural" of "Natura". */
+function isKnownText(printedText: string, index: StockIndex): boolean {
+  return index.searchKeyByText.has(printedText) || ORDINARY_WORDS.has(printedText);
 }
 
-function hasValidBoundaries(box: CompactText, phrase: Phrase, start: number): boolean {
-  const end = start + phrase.text.length;
-  const isBoundary = (position: number): boolean =>
-    box.tokenBoundaries.has(position) ||
-    (phrase.canBeEmbedded && !/\d/.test(box.text.charAt(position)));
-  if (!isBoundary(start) || !isBoundary(end)) return false;
-  return (
-    phrase.text.length >= MIN_MULTILINE_PHRASE_LENGTH ||
-    !box.lineBoundaries.some((position) => position > start && position < end)
+function hasFewMisreads(printedText: string, text: string): boolean {
+  // Many typefaces draw I like l, and O like 0. Without any digit, "zoo" is a word and not 200.
+  const interchangeable = /\d/.test(printedText) ? /[oil]/g : /[il]/g;
+  const misreadCount = countDifferences(
+    printedText.replace(interchangeable, replaceLookalikes),
+    text.replace(interchangeable, replaceLookalikes),
   );
+  const isShortWord = text.length < MIN_MISREAD_WORD_LENGTH && !/\d/.test(text + printedText);
+  return isShortWord ? misreadCount === 0 : misreadCount * CHARACTERS_PER_MISREAD <= text.length;
 }
 
-function getConfidence(printedText: string, phrase: Phrase, index: StockIndex): number {
-  if (printedText === phrase.text) return EXACT_CONFIDENCE;
-  // "500" is a name of its own, not a misread "50D".
-  if (index.phraseTexts.has(printedText)) return 0;
+/** Rates the text of `box` at `start`, which equals `text` except for lookalike characters. */
+function getMatchQuality(
+  box: CompactText,
+  start: number,
+  text: string,
+  index: StockIndex,
+): MatchQuality | null {
+  const end = start + text.length;
+  const isDelimited =
+    isTokenSequence(box, start, end) ||
+    (index.embeddableTexts.has(text) && isInsideWord(box, start, end));
+  if (!isDelimited) return null;
 
-  const isNumeric = /\d/.test(printedText);
-  const misreadCount = isNumeric
-    ? countDifferences(printedText.replace(/o/g, '0'), phrase.text.replace(/o/g, '0'))
-    : countDifferences(printedText, phrase.text);
-  return misreadCount * CHARACTERS_PER_MISREAD <= phrase.text.length ? MISREAD_CONFIDENCE : 0;
+  const printedText = box.text.slice(start, end);
+  if (printedText === text) return 'exact';
+  return !isKnownText(printedText, index) && hasFewMisreads(printedText, text) ? 'misread' : null;
 }
 
-/** Returns the confidence, above 0 and up to 1, of each phrase text that occurs in `foldedText`. */
-export function findPhrases(foldedText: string, index: StockIndex): Map<string, number> {
-  const box = buildCompactText(foldedText, index);
-  const confidenceByText = new Map<string, number>();
-  for (const phrase of index.phrases) {
-    let start = box.searchKey.indexOf(phrase.searchKey);
-    while (start !== -1) {
-      if (hasValidBoundaries(box, phrase, start)) {
-        const confidence = getConfidence(
-          box.text.slice(start, start + phrase.text.length),
-          phrase,
-          index,
-        );
-        if (confidence > (confidenceByText.get(phrase.text) ?? 0))
-          confidenceByText.set(phrase.text, confidence);
-      }
-      start = box.searchKey.indexOf(phrase.searchKey, start + 1);
-    }
+/** Lists each unknown word, alone and joined with an adjacent name word: "ektor", "ektor100". */
+function listSpellingCandidates({ words }: CompactText, index: StockIndex): Set<string> {
+  const candidates = new Set<string>();
+  words.forEach((word, wordIndex) => {
+    if (isFragment(word) || isKnownText(word, index)) return;
+    const previousWord = words[wordIndex - 1] ?? '';
+    const nextWord = words[wordIndex + 1] ?? '';
+    candidates.add(word);
+    if (index.searchKeyByText.has(previousWord)) candidates.add(previousWord + word);
+    if (index.searchKeyByText.has(nextWord)) candidates.add(word + nextWord);
+  });
+  return candidates;
+}
+
+/** Finds the phrase texts and brand texts of `index` that occur in `foldedText`. */
+export function findPhrases(foldedText: string, index: StockIndex): Map<string, MatchQuality> {
+  const box = buildCompactText(foldedText);
+  const qualityByText = new Map<string, MatchQuality>();
+
+  for (const candidate of listSpellingCandidates(box, index)) {
+    for (const text of findSimilarTexts(candidate, index.spelling))
+      qualityByText.set(text, 'misread');
   }
-  return confidenceByText;
+
+  const boxKey = replaceLookalikes(box.text);
+  index.searchKeyByText.forEach((key, text) => {
+    for (let start = boxKey.indexOf(key); start !== -1; start = boxKey.indexOf(key, start + 1)) {
+      const quality = getMatchQuality(box, start, text, index);
+      if (quality) qualityByText.set(text, quality);
+      if (quality === 'exact') break;
+    }
+  });
+  return qualityByText;
 }

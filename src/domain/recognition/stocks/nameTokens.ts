@@ -3,21 +3,40 @@ import { splitWords } from '../../../utils/text';
 const TOKEN = /\d+|[a-z]+|[^\da-z]+/g;
 const PRODUCT_NUMBER = /^[5-8]\d{3}$/;
 
-/** Describe most films. */
-const DESCRIPTIVE_WORDS = new Set(['color', 'negative', 'eastman', '黑白', '彩色胶卷']);
+const NAME_SYMBOL = /\b\+|\b&\b|\|\||[£€$](?=\d)/g;
+const TEXT_BY_SYMBOL: Record<string, string> = {
+  '+': ' plus ',
+  '&': '',
+  '||': 'ii',
+  '£': 'e',
+  '€': 'e',
+  $: 's',
+};
 
-/** Occur in names, but also in the other text of a box or in the names of many other films. */
+/** Words that describe most films. */
+const DESCRIPTIVE_WORDS = new Set(['bw', 'color', 'negative', 'eastman', '黑白', '彩色胶卷']);
+
+/** Name words that also occur in the other text of a box, or in the names of many other films. */
 const COMMON_WORDS = new Set(
   `action berlin chrome classic creative daylight double dynamic fujicolor grey iii image industrial
-  infrared kino kodacolor max mini ortho pan plus premium pro red square super switch tra tri
-  tungsten ultra vivid wide`.split(/\s+/),
+  kino max mini ortho pan plus premium pro red square super switch tra tri
+  tungsten type ultra vivid wide`.split(/\s+/),
 );
 
-const TOKEN_WEIGHTS = { descriptive: 0.25, common: 1.5, distinctive: 4 };
+/** Distinctive words that other films print too: "Kodacolor Gold", "Vision film technology". */
+const SHARED_WORDS = new Set(['infrared', 'kodacolor', 'redscale', 'vision']);
 
-/** Splits `text` into words, spelling out the symbols that are part of a name. */
+const TOKEN_WEIGHTS = {
+  descriptive: 0.25,
+  shortNumber: 1,
+  common: 1.5,
+  shared: 2.5,
+  distinctive: 4,
+};
+
+/** Splits `text` into words, spelling out the symbols that are part of a name or a misread of it. */
 export function splitNameWords(text: string): string[] {
-  return splitWords(text.replace(/(?<=\w)\+/g, ' plus '));
+  return splitWords(text.replace(NAME_SYMBOL, (symbol) => TEXT_BY_SYMBOL[symbol] ?? symbol));
 }
 
 /** Splits a folded `word` between digits, Latin letters and other scripts: "hp5" is "hp", "5". */
@@ -30,13 +49,19 @@ export function isFragment(token: string): boolean {
   return /^(?:[a-z]{1,2}|iii|\d)$/.test(token);
 }
 
+export function isDescriptive(token: string): boolean {
+  return DESCRIPTIVE_WORDS.has(token);
+}
+
 /** Whether `token` alone points to a film: "portra", "tmz", "5207". */
 export function isDistinctive(token: string): boolean {
   if (/^\d/.test(token)) return PRODUCT_NUMBER.test(token);
-  return !isFragment(token) && !COMMON_WORDS.has(token) && !DESCRIPTIVE_WORDS.has(token);
+  return !isFragment(token) && !COMMON_WORDS.has(token) && !isDescriptive(token);
 }
 
 export function getTokenWeight(token: string): number {
-  if (DESCRIPTIVE_WORDS.has(token)) return TOKEN_WEIGHTS.descriptive;
+  if (isDescriptive(token)) return TOKEN_WEIGHTS.descriptive;
+  if (/^\d\d$/.test(token)) return TOKEN_WEIGHTS.shortNumber;
+  if (SHARED_WORDS.has(token)) return TOKEN_WEIGHTS.shared;
   return isDistinctive(token) ? TOKEN_WEIGHTS.distinctive : TOKEN_WEIGHTS.common;
 }

@@ -1,74 +1,98 @@
-import { getEmulsion, type Emulsion } from './boxFacts';
-import { EXACT_CONFIDENCE } from './findPhrases';
+import type { FilmStock } from '../../../catalog/types';
+import { getEmulsion, type BoxFacts } from './boxFacts';
+import { matchNames, type NameMatch } from './matchNames';
+import { isDescriptive, isFragment } from './nameTokens';
 import type { IndexedStock, StockName } from './stockIndex';
 
-export interface BoxEvidence {
-  confidenceByPhrase: ReadonlyMap<string, number>;
-  keywords: ReadonlySet<string>;
-  brands: readonly string[];
-  speeds: readonly number[];
-  emulsions: readonly Emulsion[];
+export interface ScoredStock {
+  stock: FilmStock;
+  /** 0 when the text does not identify the stock, or contradicts it. */
+  score: number;
+  hasKeyword: boolean;
+  /** True when the match rests on separate common tokens, such as "Fujifilm" and "200". */
+  isScattered: boolean;
 }
 
-const BRAND_POINTS = { match: 2, absent: 0, conflict: -2.5 };
-const SPEED_POINTS = { match: 1.5, absent: 0, conflict: -1.5 };
-const EMULSION_POINTS = { match: 0.5, absent: 0, conflict: -2.5 };
+type Agreement = 'match' | 'absent' | 'conflict';
+
+interface Agreements {
+  brand: Agreement;
+  speed: Agreement;
+  emulsion: Agreement;
+}
+
+const BRAND_POINTS: Record<Agreement, number> = { match: 2, absent: 0, conflict: -2.5 };
+const SPEED_POINTS: Record<Agreement, number> = { match: 1.5, absent: 0, conflict: -1.5 };
+const EMULSION_POINTS: Record<Agreement, number> = { match: 0.5, absent: 0, conflict: -2.5 };
+/** For a bare "400" on the box of a film such as HP5 Plus, whose name omits the speed. */
+const UNNAMED_SPEED_POINTS = 1;
+const COMPLETE_NAME_POINTS = 1.2;
 const MISSING_TOKEN_FACTOR = 0.4;
-const MIN_SCORE_WITHOUT_KEYWORD = 2.6;
 
-function compareFact<Value>(
-  printed: readonly Value[],
-  expected: Value,
-): 'match' | 'absent' | 'conflict' {
-  if (printed.length === 0) return 'absent';
-  return printed.includes(expected) ? 'match' : 'conflict';
+function getAgreement<Value>(printedValues: readonly Value[], expected: Value): Agreement {
+  if (printedValues.length === 0) return 'absent';
+  return printedValues.includes(expected) ? 'match' : 'conflict';
 }
 
-function getMissingWeight(name: StockName, pointsByToken: ReadonlyMap<string, number>): number {
-  return name.tokens.reduce(
-    (sum, token) => sum + (pointsByToken.has(token.text) ? 0 : token.weight),
-    0,
+/** Whether `match` covers all of `model` but one letter ("800" of "800T"), or half and a word. */
+function coversModel(match: NameMatch, model: StockName): boolean {
+  const foundTokens = model.tokens.filter((token) => match.pointsByToken.has(token));
+  const missingTokens = model.tokens.filter((token) => !match.pointsByToken.has(token));
+  const hasWord = foundTokens.some(
+    (token) => /^\D/.test(token) && !isFragment(token) && !isDescriptive(token),
+  );
+  return (
+    missingTokens.join('').length === 1 || (hasWord && foundTokens.length >= missingTokens.length)
   );
 }
 
-/** Returns how well `box` fits the stock of `entry`; 0 or less is no match. */
-export function scoreStock({ stock, names: allNames }: IndexedStock, box: BoxEvidence): number {
-  const brand = compareFact(box.brands, stock.brand);
-  const names = allNames.filter((name) => !name.needsBrand || brand === 'match');
-  const pointsByToken = new Map<string, number>();
-  let hasKeyword = false;
-  for (const name of names) {
-    for (const phrase of name.phrases) {
-      const confidence = box.confidenceByPhrase.get(phrase.text);
-      if (!confidence) continue;
-      if (
-        box.keywords.has(phrase.text) &&
-        (confidence === EXACT_CONFIDENCE || !/\d[a-z]|[a-z]\d/.test(phrase.text))
-      )
-        hasKeyword = true;
-      for (const token of phrase.tokens) {
-        pointsByToken.set(
-          token.text,
-          Math.max(
-            pointsByToken.get(token.text) ?? 0,
-            token.weight * confidence * (phrase.tokens.length > 1 ? 1.15 : 1),
-          ),
-        );
-      }
-    }
-  }
-  if (pointsByToken.size === 0) return 0;
+/** Whether `match` is more than chance, and the box does not contradict it. */
+function isIdentified(match: NameMatch, model: StockName, agreements: Agreements): boolean {
+  const { brand, speed } = agreements;
+  const hasCompleteName = match.missingWeight === 0;
+  if (match.hasKeyword) return hasCompleteName || speed !== 'conflict';
+  if (Object.values(agreements).includes('conflict')) return false;
 
-  const missingWeight = Math.min(...names.map((name) => getMissingWeight(name, pointsByToken)));
-  const speed = compareFact(box.speeds, stock.iso);
-  const emulsion = compareFact(box.emulsions, getEmulsion(stock));
-  if (speed === 'conflict' && missingWeight > 0) return 0;
+  const { intactQualities } = match;
+  if (intactQualities.includes('exact')) return true;
+  // A misread code ("2500" for 250D) needs a second one, or its speed.
+  if (intactQualities.length >= (speed === 'match' ? 1 : 2)) return true;
+  return brand === 'match' && (hasCompleteName || coversModel(match, model));
+}
 
-  const nameScore =
-    [...pointsByToken.values()].reduce((sum, points) => sum + points) -
-    missingWeight * MISSING_TOKEN_FACTOR +
-    BRAND_POINTS[brand];
-  const penalty = Math.min(0, SPEED_POINTS[speed]) + Math.min(0, EMULSION_POINTS[emulsion]);
-  if (!hasKeyword && nameScore + penalty < MIN_SCORE_WITHOUT_KEYWORD) return 0;
-  return nameScore + SPEED_POINTS[speed] + EMULSION_POINTS[emulsion];
+function computeNamePoints({ pointsByToken, missingWeight }: NameMatch): number {
+  const tokenPoints = [...pointsByToken.values()].reduce((sum, points) => sum + points, 0);
+  return missingWeight === 0
+    ? tokenPoints + COMPLETE_NAME_POINTS
+    : tokenPoints - missingWeight * MISSING_TOKEN_FACTOR;
+}
+
+/** Rates how well `box` fits the stock of `entry`. Returns null when no name token occurs. */
+export function scoreStock(
+  entry: IndexedStock,
+  box: BoxFacts,
+  keywords: ReadonlySet<string>,
+): ScoredStock | null {
+  const { stock, model, aliases } = entry;
+  const brand = getAgreement(box.brands, stock.brand);
+  const names = [model, ...aliases].filter((name) => !name.needsBrand || brand === 'match');
+  const match = matchNames(names, box.qualityByPhrase, keywords);
+  if (!match) return null;
+
+  const speed = getAgreement(box.speeds, stock.iso);
+  const emulsion = getAgreement(box.emulsions, getEmulsion(stock));
+  const speedText = String(stock.iso);
+  const hasUnnamedSpeed = box.qualityByPhrase.has(speedText) && !match.pointsByToken.has(speedText);
+  const score =
+    computeNamePoints(match) +
+    (hasUnnamedSpeed ? UNNAMED_SPEED_POINTS : 0) +
+    BRAND_POINTS[brand] +
+    SPEED_POINTS[speed] +
+    EMULSION_POINTS[emulsion];
+  return {
+    stock,
+    score: isIdentified(match, model, { brand, speed, emulsion }) ? score : 0,
+    hasKeyword: match.hasKeyword,
+    isScattered: !match.hasKeyword && match.intactQualities.length === 0,
+  };
 }

@@ -1,23 +1,33 @@
-/** Maps each catalog word, and each form of it with one character deleted, to the word. */
-export type SpellingIndex = ReadonlyMap<string, string>;
+/** Maps each catalog text, and each form of it with one character deleted, to those texts. */
+export type SpellingIndex = ReadonlyMap<string, string[]>;
 
-/** Shorter words are one edit away from too many ordinary words ("Gold", "sold"). */
-const MIN_WORD_LENGTH = 6;
+/** Shorter texts are one edit away from too many ordinary words ("gold", "sold"). */
+const MIN_TEXT_LENGTH = 6;
 
-function listDeletions(word: string): string[] {
-  return word.split('').map((_, index) => word.slice(0, index) + word.slice(index + 1));
+/** Lists `text` and its one-character deletions. A final number is a speed, and stays intact. */
+function listVariants(text: string): string[] {
+  const variants = [text];
+  const stemLength = text.replace(/\d+$/, '').length;
+  for (let index = 0; index < stemLength; index++) {
+    variants.push(text.slice(0, index) + text.slice(index + 1));
+  }
+  return variants;
 }
 
-export function buildSpellingIndex(words: readonly string[]): SpellingIndex {
-  const longWords = words.filter((word) => word.length >= MIN_WORD_LENGTH);
-  return new Map(
-    longWords.flatMap((word) => [word, ...listDeletions(word)].map((key) => [key, word])),
-  );
+export function buildSpellingIndex(texts: readonly string[]): SpellingIndex {
+  const index = new Map<string, string[]>();
+  for (const text of texts.filter(({ length }) => length >= MIN_TEXT_LENGTH)) {
+    for (const variant of listVariants(text)) {
+      index.set(variant, [...(index.get(variant) ?? []), text]);
+    }
+  }
+  return index;
 }
 
-/** Returns the catalog word within one edit of `word`, or else `word`. */
-export function correctSpelling(word: string, index: SpellingIndex): string {
-  if (word.length < MIN_WORD_LENGTH - 1 || /\d$/.test(word)) return word;
-  const key = [word, ...listDeletions(word)].find((variant) => index.has(variant));
-  return index.get(key ?? word) ?? word;
+/** Finds the catalog texts that equal `printedText` after at most one deletion from each. */
+export function findSimilarTexts(printedText: string, index: SpellingIndex): string[] {
+  if (printedText.length < MIN_TEXT_LENGTH - 1) return [];
+  return listVariants(printedText)
+    .filter((variant) => index.has(variant))
+    .flatMap((variant) => index.get(variant) ?? []);
 }

@@ -1,133 +1,132 @@
 import type { FilmStock } from '../../../catalog/types';
 import { normalizeSearchText } from '../../../utils/text';
 import { replaceLookalikes } from '../misreads';
-import {
-  getTokenWeight,
-  isDistinctive,
-  isFragment,
-  splitNameWords,
-  splitTokens,
-} from './nameTokens';
+import { isDistinctive, isFragment, splitNameWords, splitTokens } from './nameTokens';
 import { buildSpellingIndex, type SpellingIndex } from './spelling';
 
-export interface NameToken {
-  text: string;
-  weight: number;
-}
-
-/** Consecutive tokens of a name. Names that share a phrase share the object. */
+/** Consecutive tokens of a name. */
 export interface Phrase {
-  tokens: NameToken[];
-  /** The tokens without separators. */
+  tokens: string[];
+  /** The tokens without separators, optionally after the brand: "delta400", "ilforddelta". */
   text: string;
-  /** `text` after `replaceLookalikes`. */
-  searchKey: string;
-  /** Whether the phrase counts inside a longer word, as in "#ilforddelta3200". */
-  canBeEmbedded: boolean;
 }
 
 /** The model or one alias of a stock, without the brand. */
 export interface StockName {
-  tokens: NameToken[];
+  tokens: string[];
+  phrases: Phrase[];
   /** True for an alias that includes the brand, such as "CineStill Double-X". */
   needsBrand: boolean;
-  phrases: Phrase[];
 }
 
 export interface IndexedStock {
   stock: FilmStock;
-  brandPhrases: Phrase[];
-  names: StockName[];
+  brandTexts: string[];
+  model: StockName;
+  aliases: StockName[];
 }
 
 export interface StockIndex {
   entries: IndexedStock[];
-  phrases: Phrase[];
-  phraseTexts: Set<string>;
-  /** Distinctive tokens and codes, such as "portra" and "250d". */
-  keywords: Set<string>;
+  /** Maps each phrase text and brand text to its form after `replaceLookalikes`. */
+  searchKeyByText: ReadonlyMap<string, string>;
+  /** The texts that also count inside a longer word, as in "#ilforddelta3200". */
+  embeddableTexts: ReadonlySet<string>;
+  /** The texts that alone point to a film: distinctive tokens and codes. */
+  keywords: ReadonlySet<string>;
   spelling: SpellingIndex;
 }
 
-const MIN_EMBEDDED_PHRASE_LENGTH = 7;
-const MIN_EMBEDDED_BRAND_LENGTH = 5;
-const CODE = /^(?:[a-z]+\d+[a-z]*|\d+[a-z]+)$/;
+const MIN_EMBEDDED_PHRASE_LENGTH = 6;
+/** A word of letters with a digit or a hyphen: "HP5", "250D", "Plus-X". */
+const CODE = /^(?=.*[a-z])(?=.*[\d-])[a-z\d-]+$/i;
+/** Chinese and Japanese have no word separators. */
+const NON_LATIN_TEXT = /^\W+$/;
 
 const indexByStocks = new WeakMap<readonly FilmStock[], StockIndex>();
 
-function buildToken(text: string): NameToken {
-  return { text, weight: getTokenWeight(text) };
-}
-
-function buildPhrase(text: string, tokens: NameToken[], canBeEmbedded: boolean): Phrase {
-  return { tokens, text, searchKey: replaceLookalikes(text), canBeEmbedded };
-}
-
-function buildNamePhrases(tokens: NameToken[], brand: string): Phrase[] {
+function buildPhrases(nameTokens: readonly string[], brandText: string): Phrase[] {
   const phrases: Phrase[] = [];
-  for (let start = 0; start < tokens.length; start++) {
-    for (let end = start + 1; end <= tokens.length; end++) {
-      const phraseTokens = tokens.slice(start, end);
-      const text = phraseTokens.map((token) => token.text).join('');
-      // Chinese and Japanese have no word separators.
-      const canBeEmbedded =
-        /^\W+$/.test(text) ||
-        (phraseTokens.length > 1 && text.length >= MIN_EMBEDDED_PHRASE_LENGTH);
-      if (phraseTokens.length > 1 || !isFragment(text)) {
-        phrases.push(buildPhrase(text, phraseTokens, canBeEmbedded));
-      }
-      if (start === 0) phrases.push(buildPhrase(brand + text, phraseTokens, true));
+  for (let start = 0; start < nameTokens.length; start++) {
+    for (let end = start + 1; end <= nameTokens.length; end++) {
+      const tokens = nameTokens.slice(start, end);
+      const text = tokens.join('');
+      // The "2500" of "Vision2 500T" is no phrase.
+      if (tokens.length > 1 && /^\d+$/.test(text)) continue;
+      if (!isFragment(text)) phrases.push({ tokens, text });
+      if (start === 0 && text.length > 1) phrases.push({ tokens, text: brandText + text });
     }
   }
   return phrases;
 }
 
 function buildName(name: string, stock: FilmStock): StockName {
-  const brandPrefix = [stock.brand, ...stock.brandAliases].find(
-    (brand) => name.startsWith(brand) && !/^[a-z]/i.test(name.slice(brand.length)),
+  const brandPrefix = [stock.brand, ...stock.brandAliases].find((brand) =>
+    name.startsWith(NON_LATIN_TEXT.test(brand) ? brand : `${brand} `),
   );
-  const tokens = splitNameWords(name.slice(brandPrefix?.length))
-    .flatMap(splitTokens)
-    .map(buildToken);
+  const tokens = splitNameWords(name.slice(brandPrefix?.length)).flatMap(splitTokens);
   return {
     tokens,
+    phrases: buildPhrases(tokens, normalizeSearchText(stock.brand)),
     needsBrand: brandPrefix !== undefined,
-    phrases: buildNamePhrases(tokens, normalizeSearchText(stock.brand)),
   };
 }
 
 function buildEntry(stock: FilmStock): IndexedStock {
   return {
     stock,
-    brandPhrases: [stock.brand, ...stock.brandAliases]
-      .map(normalizeSearchText)
-      .map((brand) =>
-        buildPhrase(brand, [], /^\W+$/.test(brand) || brand.length >= MIN_EMBEDDED_BRAND_LENGTH),
-      ),
-    names: [stock.model, ...stock.aliases].map((name) => buildName(name, stock)),
+    brandTexts: [stock.brand, ...stock.brandAliases].map(normalizeSearchText).filter(Boolean),
+    model: buildName(stock.model, stock),
+    aliases: stock.aliases.map((alias) => buildName(alias, stock)),
   };
+}
+
+/** A single word is not embeddable: "portrait" contains "portra". */
+function isEmbeddable({ tokens, text }: Phrase): boolean {
+  return (
+    NON_LATIN_TEXT.test(text) || (text !== tokens[0] && text.length >= MIN_EMBEDDED_PHRASE_LENGTH)
+  );
+}
+
+function listCodes(stock: FilmStock): string[] {
+  return [stock.model, ...stock.aliases]
+    .flatMap((name) => name.split(' '))
+    .filter((word) => CODE.test(word))
+    .map(normalizeSearchText);
+}
+
+/** Whether `phrase` is one word, or starts with a keyword ("ektar100", "fp4plus"). */
+function isSpellChecked({ tokens, text }: Phrase, keywords: ReadonlySet<string>): boolean {
+  if (text !== tokens.join('') || !/^[a-z]/.test(text)) return false;
+  const [first = '', second = ''] = tokens;
+  return (
+    tokens.length === 1 ||
+    keywords.has(first) ||
+    (tokens.length > 2 && keywords.has(first + second))
+  );
 }
 
 function buildStockIndex(stocks: readonly FilmStock[]): StockIndex {
   const entries = stocks.map(buildEntry);
-  const names = entries.flatMap((entry) => entry.names);
-  const phrases = [
-    ...names.flatMap((name) => name.phrases),
-    ...entries.flatMap((entry) => entry.brandPhrases),
+  const names = entries.flatMap((entry) => [entry.model, ...entry.aliases]);
+  const phrases = names.flatMap((name) => name.phrases);
+  const brandTexts = [...new Set(entries.flatMap((entry) => entry.brandTexts))];
+  const keywords = new Set([
+    ...names.flatMap((name) => name.tokens).filter(isDistinctive),
+    ...stocks.flatMap(listCodes),
+  ]);
+  const listTexts = (selectedPhrases: Phrase[]): string[] => [
+    ...new Set([...brandTexts, ...selectedPhrases.map((phrase) => phrase.text)]),
   ];
-  const words = stocks
-    .flatMap((stock) => [stock.brand, stock.model, ...stock.aliases])
-    .flatMap(splitNameWords);
-  const tokenTexts = names.flatMap((name) => name.tokens.map((token) => token.text));
+
   return {
     entries,
-    phrases: [...new Map(phrases.map((phrase) => [phrase.text, phrase])).values()],
-    phraseTexts: new Set(phrases.map((phrase) => phrase.text)),
-    keywords: new Set([
-      ...tokenTexts.filter(isDistinctive),
-      ...words.filter((word) => CODE.test(word)),
-    ]),
-    spelling: buildSpellingIndex(words.flatMap(splitTokens)),
+    searchKeyByText: new Map(listTexts(phrases).map((text) => [text, replaceLookalikes(text)])),
+    embeddableTexts: new Set(listTexts(phrases.filter(isEmbeddable))),
+    keywords,
+    spelling: buildSpellingIndex(
+      listTexts(phrases.filter((phrase) => isSpellChecked(phrase, keywords))),
+    ),
   };
 }
 
