@@ -12,29 +12,30 @@ export interface FormSubmit {
 
 /**
  * Submits a screen's form once, and asks before the user leaves it with unsaved changes. When
- * `saveValues` rejects, the form keeps its input. `leaveScreen` runs after a successful save.
+ * `saveValues` rejects, the form keeps its input. `leaveScreen` runs after a successful save,
+ * and `discardForm` leaves without asking.
  */
 export function useFormSubmit<Input extends FieldValues, Output, Result>(
   form: UseFormReturn<Input, unknown, Output>,
   saveValues: (values: Output) => Promise<Result>,
   leaveScreen?: (result: Result) => void,
-): FormSubmit {
+): FormSubmit & { discardForm: () => void } {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const { runAction, isRunning } = useActionRunner();
   const { isDirty } = useFormState({ control: form.control });
-  const isSaved = useRef(false);
+  const isClosing = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isSaved.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (isClosing.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
   const saveOnce = (values: Output): Promise<void> =>
     runAction(async () => {
       // The screen still receives taps during its closing transition.
-      if (isSaved.current) return;
+      if (isClosing.current) return;
       const result = await saveValues(values);
-      isSaved.current = true;
+      isClosing.current = true;
       if (leaveScreen) leaveScreen(result);
       else navigation.goBack();
     });
@@ -44,5 +45,9 @@ export function useFormSubmit<Input extends FieldValues, Output, Result>(
       await form.handleSubmit(saveOnce)();
     },
     isSaving: isRunning,
+    discardForm: () => {
+      isClosing.current = true;
+      navigation.goBack();
+    },
   };
 }

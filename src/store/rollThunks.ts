@@ -79,6 +79,10 @@ export function developRolls(
   return updateRolls(rollIds, (roll, now) => markDeveloped(roll, development, now));
 }
 
+export function undoDevelopment(rollIds: readonly string[]): AppThunk<ChangeSet> {
+  return updateRolls(rollIds, (roll, now) => revertStep(roll, 'developed', now));
+}
+
 export function moveRoll(rollId: string, cameraId: string): AppThunk<ChangeSet> {
   return updateRolls([rollId], (roll, now, { gear }) =>
     changeCamera(roll, getRecord(gear, cameraId), now),

@@ -32,7 +32,7 @@ export function ChoiceChips<Value>({
   const { colors } = useAppTheme();
   if (options.length === 0) return null;
 
-  const chips = options.map(({ value, label }) => {
+  const chips = options.map(({ value, label, accessibilityLabel }) => {
     const isSelected = selectedValues.includes(value);
     const color = isSelected ? colors.onPrimaryContainer : colors.onSurface;
     const backgroundColor = isSelected ? colors.primaryContainer : colors.surface;
@@ -42,6 +42,7 @@ export function ChoiceChips<Value>({
         key={label}
         borderless
         role="button"
+        aria-label={accessibilityLabel}
         aria-selected={isSelected}
         onPress={() => onPress(value)}
         style={[

@@ -2,12 +2,10 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { spacing } from '../../styles/metrics';
+import { SHORT_SCREEN_HEIGHT, spacing } from '../../styles/metrics';
 import { Illustration, type IllustrationName } from '../illustrations/Illustration';
 import { AppButton } from './AppButton';
 import { SecondaryText } from './SecondaryText';
-
-const SHORT_SCREEN_HEIGHT = 700;
 
 interface EmptyStateAction {
   label: string;

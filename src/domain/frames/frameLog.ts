@@ -2,6 +2,10 @@ import type { Roll } from '../rolls/roll';
 import { RuleError } from '../RuleError';
 import type { Frame, FrameExposure } from './frame';
 
+export function canLogFrame(roll: Roll, frameCount: number): boolean {
+  return roll.stage === 'loaded' && frameCount < (roll.exposures ?? 0);
+}
+
 /** Appends the next frame. It takes `exposure` when given, else the previous frame's settings. */
 export function appendFrame(
   roll: Roll,
@@ -12,7 +16,7 @@ export function appendFrame(
   if (roll.stage !== 'loaded') {
     throw new RuleError('stageChanged', `Cannot log a frame: roll ${roll.id} is "${roll.stage}"`);
   }
-  if (frames.length >= (roll.exposures ?? 0)) {
+  if (!canLogFrame(roll, frames.length)) {
     throw new RuleError('rollFull', `Roll ${roll.id} has all of its ${roll.exposures} frames`);
   }
 

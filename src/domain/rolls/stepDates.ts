@@ -55,3 +55,11 @@ export function computeStepInstant(
   if (next !== null && instant > next) return next;
   return instant;
 }
+
+/** Returns the first date on which all of `rolls` can have been developed together. */
+export function findEarliestDevelopmentDate(rolls: readonly Roll[], today: string): string | null {
+  const minDates = rolls.flatMap(
+    (roll) => getStepDateRange(roll, 'developed', today).minDate ?? [],
+  );
+  return minDates.sort().at(-1) ?? null;
+}

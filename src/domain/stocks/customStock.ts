@@ -24,4 +24,5 @@ export type CustomStock = z.infer<typeof customStockSchema>;
 export const customStockFormSchema = customStockSchema
   .pick({ brand: true, model: true, kind: true })
   .extend({ iso: isoTextSchema });
+export type CustomStockFormValues = z.input<typeof customStockFormSchema>;
 export type CustomStockFields = z.output<typeof customStockFormSchema>;

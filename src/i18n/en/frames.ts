@@ -1,1 +1,26 @@
-export const frames = {};
+export const frames = {
+  title: 'Frame log',
+  optional: 'Optional exposure notes',
+  progress: '{{frameCount}} of {{exposures}} logged',
+  frame: 'Frame {{frameNumber}}',
+  log: 'Log frame {{frameNumber}}',
+  logged: 'Frame {{frameNumber}} logged',
+  saved: 'Frame {{frameNumber}} saved',
+  deleted: 'Frame {{frameNumber}} deleted',
+  deleteTitle: 'Delete frame {{frameNumber}}?',
+  deleteMessage: 'Its time, settings and note are lost, and later frames move up by one.',
+  export: 'Export frames as CSV',
+  emptyTitle: 'No frames logged',
+  emptyMessage:
+    'While a roll is loaded, one tap notes the time of a shot. Add the settings whenever you like.',
+  loading: 'Loading frames',
+  loadFailedTitle: 'The frames did not load',
+  loadFailedMessage: 'Nothing was changed. Please try again.',
+  aperture: 'Aperture',
+  shutter: 'Shutter',
+  note: 'Note',
+  notePlaceholder: 'Subject, place, filter',
+  stopSize: 'Scale',
+  fullStops: 'Full stops',
+  thirdStops: 'Third stops',
+};

@@ -1,0 +1,37 @@
+import { groupBy } from '../../utils/collections';
+import type { Roll } from './roll';
+
+/** The rolls of one card: identical in-stock rolls, or one used roll. The first represents it. */
+export type RollGroup = readonly [Roll, ...Roll[]];
+
+type GroupFields = Pick<
+  Roll,
+  'stockId' | 'format' | 'expiry' | 'unitPriceCents' | 'purchasedAt' | 'note'
+>;
+
+/** In-stock rolls with equal keys are identical. */
+export function getRollGroupKey(roll: GroupFields): string {
+  const { stockId, format, expiry, unitPriceCents, purchasedAt, note } = roll;
+  return `${stockId}|${format}|${expiry}|${unitPriceCents}|${purchasedAt}|${note}`;
+}
+
+export function groupRolls(rolls: readonly Roll[]): RollGroup[] {
+  const groupsByKey = groupBy(rolls, (roll) =>
+    roll.stage === 'in_stock' ? getRollGroupKey(roll) : roll.id,
+  );
+  return [...groupsByKey.values()];
+}
+
+/** Returns `roll`, followed by the other rolls of its card. */
+export function findRollGroup(rolls: readonly Roll[], roll: Roll): RollGroup {
+  if (roll.stage !== 'in_stock') return [roll];
+  const key = getRollGroupKey(roll);
+  const identicalRolls = rolls.filter(
+    (other) =>
+      other.stockId === roll.stockId &&
+      other.stage === 'in_stock' &&
+      other.id !== roll.id &&
+      getRollGroupKey(other) === key,
+  );
+  return [roll, ...identicalRolls];
+}

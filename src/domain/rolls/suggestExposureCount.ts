@@ -1,0 +1,30 @@
+import type { CameraFormat, FilmFormat } from '../formats';
+
+const EXPOSURES_BY_FORMAT: Record<CameraFormat | FilmFormat, number> = {
+  '135': 36,
+  half_frame: 72,
+  '6x4.5': 16,
+  '6x6': 12,
+  '6x7': 10,
+  '6x9': 8,
+  '120': 12,
+  '110': 24,
+  instax: 10,
+  sheet: 1,
+  other: 36,
+};
+
+/** Suggests by the camera's format, or by the roll's when the camera's gives no count. */
+export function suggestExposureCount(
+  cameraFormat: CameraFormat | null,
+  rollFormat: FilmFormat,
+): number {
+  const isCameraFormatKnown = cameraFormat !== null && cameraFormat !== 'other';
+  return EXPOSURES_BY_FORMAT[isCameraFormatKnown ? cameraFormat : rollFormat];
+}
+
+/** Lists what the two common 135 cassette lengths give in a camera; none for other formats. */
+export function listCassetteExposureCounts(cameraFormat: CameraFormat | null): number[] {
+  if (cameraFormat === '135') return [24, 36];
+  return cameraFormat === 'half_frame' ? [48, 72] : [];
+}
