@@ -38,7 +38,7 @@ export function ModelField({ isTypeFixed }: { isTypeFixed: boolean }): ReactNode
 
   return (
     <ItemCard
-      cover={<GearCover gear={model} size={64} />}
+      cover={<GearCover gear={{ ...model, modelId: model.id }} size={64} />}
       title={getGearName(model)}
       subtitle={t('gear.form.catalogModel')}
       onPress={openPicker}

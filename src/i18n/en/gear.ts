@@ -106,8 +106,8 @@ export const gear = {
   },
   holdsRoll: {
     title: 'There is film in this camera',
-    sellMessage: '{{name}} holds {{stocks}}. Finish or move the film before you mark it sold.',
-    deleteMessage: '{{name}} holds {{stocks}}. Finish or move the film before you delete it.',
+    sellMessage: '{{name}} holds {{stock}}. Finish or move the film before you mark it sold.',
+    deleteMessage: '{{name}} holds {{stock}}. Finish or move the film before you delete it.',
     moveRoll: 'Move roll',
   },
   detail: {

@@ -1,1 +1,44 @@
-export const stats = {};
+export const stats = {
+  totalSpent: 'Total spent',
+  recovered: 'Recovered',
+  inStock: 'In stock',
+  emptyTitle: 'Nothing to count yet',
+  emptyMessage: 'Add film or gear to see what you spend, keep and shoot.',
+  addFilm: 'Add film',
+  recovery: {
+    summary: '{{recovered}} back on sold gear that cost {{cost}}',
+    nothingSold: 'Mark gear as sold to see how much you get back.',
+    costUnknown: 'Enter what you paid for your sold gear to see the rate.',
+  },
+  categories: { film: 'Film', gear: 'Gear', developing: 'Developing' },
+  spending: {
+    title: 'Spending',
+    period: '{{amount}} in 12 months',
+    monthSummary: '{{month}}: {{total}}. Film {{film}}, gear {{gear}}, developing {{developing}}',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+  },
+  breakdown: {
+    brand: 'By brand',
+    type: 'By type',
+    other: 'Other',
+    noBrand: 'No brand',
+    unknownType: 'Unknown',
+    totalCaptions: { film: 'in stock', gear: 'owned' },
+    emptyMessages: { film: 'No film in stock right now.', gear: 'No gear that you own right now.' },
+  },
+  records: {
+    title: 'Records',
+    mostExpensive: 'Most expensive',
+    longestOwned: 'Longest owned',
+    mostShot: 'Most shot',
+  },
+  shooting: {
+    title: 'Shooting',
+    rollsShot: 'Rolls shot',
+    period: 'Last 12 months',
+    periodWithSheets: 'Last 12 months, plus {{sheets}}',
+    costPerFrame: 'Cost per frame',
+    costCaption: 'Film and developing',
+  },
+};

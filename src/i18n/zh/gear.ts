@@ -102,8 +102,8 @@ export const gear: ChineseStrings<typeof english> = {
   },
   holdsRoll: {
     title: '相机里还有胶卷',
-    sellMessage: '{{name}} 里装着 {{stocks}}。请先拍完或移到其他相机，再标记售出。',
-    deleteMessage: '{{name}} 里装着 {{stocks}}。请先拍完或移到其他相机，再删除。',
+    sellMessage: '{{name}} 里装着 {{stock}}。请先拍完或移到其他相机，再标记售出。',
+    deleteMessage: '{{name}} 里装着 {{stock}}。请先拍完或移到其他相机，再删除。',
     moveRoll: '移动胶卷',
   },
   detail: {

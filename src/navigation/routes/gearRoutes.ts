@@ -19,10 +19,13 @@ export type GearRouteParams = {
   /** The choice goes back to GearForm as `modelChoice`. */
   GearModelPicker: { type: GearType; isTypeFixed: boolean };
   GearDetail: { gearId: string };
+  /** Every past roll of a camera or a lens. */
+  GearRolls: { gearId: string };
 };
 
 export const gearRoutes: ScreenLoaders<GearRouteParams> = {
   GearForm: () => require('../../screens/gear/GearFormScreen').GearFormScreen,
   GearModelPicker: () => require('../../screens/gear/GearModelPickerScreen').GearModelPickerScreen,
   GearDetail: () => require('../../screens/gear/GearDetailScreen').GearDetailScreen,
+  GearRolls: () => require('../../screens/gear/GearRollsScreen').GearRollsScreen,
 };

@@ -71,7 +71,7 @@ export function GearModelPickerScreen({
           getKey={(model) => model.id}
           renderItem={(model) => (
             <ItemCard
-              cover={<GearCover gear={model} size={52} />}
+              cover={<GearCover gear={{ ...model, modelId: model.id }} size={52} />}
               title={getGearName(model)}
               subtitle={formatGearFacts(model, t)}
               onPress={() => returnChoice({ modelId: model.id })}

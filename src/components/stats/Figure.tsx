@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { COMPACT_FONT_SCALE } from '../../styles/metrics';
+import { SecondaryText } from '../common/SecondaryText';
+
+/** A large value above its label, for a card. */
+export function Figure({ label, value }: { label: string; value: string }): ReactNode {
+  return (
+    <View accessible aria-label={`${label}: ${value}`}>
+      <Text variant="headlineLarge" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        {value}
+      </Text>
+      <SecondaryText variant="labelSmall" style={styles.label}>
+        {label}
+      </SecondaryText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { textTransform: 'uppercase' },
+});
