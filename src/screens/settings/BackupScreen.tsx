@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Text } from 'react-native-paper';
+
+import { AppBar } from '../../components/common/AppBar';
+import { ListRow } from '../../components/common/ListRow';
+import { Screen } from '../../components/common/Screen';
+import { SecondaryText } from '../../components/common/SecondaryText';
+import { SectionLabel } from '../../components/common/SectionLabel';
+import { Illustration } from '../../components/illustrations/Illustration';
+import { ImportReviewSheet } from '../../components/settings/ImportReviewSheet';
+import { RefusedFileSheet } from '../../components/settings/RefusedFileSheet';
+import { RowGroup } from '../../components/settings/RowGroup';
+import { useBackupExport } from '../../hooks/settings/useBackupExport';
+import { useBackupFormatters } from '../../hooks/settings/useBackupFormatters';
+import { useBackupPicker } from '../../hooks/settings/useBackupPicker';
+import { useAppSelector } from '../../store/hooks';
+import { selectHasRecords, selectRecordCounts } from '../../store/settingsSelectors';
+import { spacing } from '../../styles/metrics';
+
+export function BackupScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { formatCounts, formatLastExport } = useBackupFormatters();
+  const { lastExportAt, activeDestination, exportBackup } = useBackupExport();
+  const { result, isPicking, pickBackup, clearResult } = useBackupPicker();
+  const hasRecords = useAppSelector(selectHasRecords);
+  const recordCounts = useAppSelector(selectRecordCounts);
+  const spinner = <ActivityIndicator size={22} />;
+
+  return (
+    <Screen isScrollable header={<AppBar title={t('backup.title')} />}>
+      <View style={styles.status}>
+        <Illustration name="backup" size={120} />
+        <Text variant="headlineSmall" style={styles.statusText}>
+          {formatLastExport(lastExportAt)}
+        </Text>
+        <SecondaryText variant="bodyMedium" style={styles.statusText}>
+          {t('backup.explanation')}
+        </SecondaryText>
+      </View>
+
+      <SectionLabel label={t('backup.export.title')} />
+      <RowGroup>
+        <ListRow
+          icon="share-variant-outline"
+          title={t('backup.export.share')}
+          description={t('backup.export.shareHint')}
+          trailing={activeDestination === 'shareSheet' ? spinner : undefined}
+          onPress={() => exportBackup('shareSheet')}
+        />
+        <ListRow
+          icon="folder-download-outline"
+          title={t('backup.export.save')}
+          description={t('backup.export.saveHint')}
+          trailing={activeDestination === 'directory' ? spinner : undefined}
+          onPress={() => exportBackup('directory')}
+        />
+      </RowGroup>
+      <SecondaryText style={styles.footnote}>
+        {hasRecords
+          ? t('backup.export.contents', { records: formatCounts(recordCounts) })
+          : t('backup.export.settingsOnly')}
+      </SecondaryText>
+
+      <SectionLabel label={t('backup.import.title')} />
+      <RowGroup>
+        <ListRow
+          icon="file-restore-outline"
+          title={t('backup.import.pick')}
+          description={t('backup.import.pickHint')}
+          trailing={isPicking ? spinner : undefined}
+          onPress={pickBackup}
+        />
+      </RowGroup>
+
+      {result?.status === 'valid' && (
+        <ImportReviewSheet backup={result.backup} onDismiss={clearResult} />
+      )}
+      {result?.status === 'refused' && (
+        <RefusedFileSheet
+          violation={result.violation}
+          onPickAgain={pickBackup}
+          onDismiss={clearResult}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
+  statusText: { textAlign: 'center', maxWidth: 320 },
+  footnote: { marginHorizontal: spacing.xs, marginTop: -spacing.xs },
+});
