@@ -8,7 +8,7 @@ const LANDSCAPE = `
   <circle cx="330" cy="190" r="44" fill="#FFFFFF" opacity="0.25"/>
   <circle cx="330" cy="190" r="30" fill="#FFFFFF"/>
   <path d="M0 290 80 196 150 264 232 178 390 318V520H0Z" fill="#5A708C"/>
-  <path d="M232 178 262 205 244 201 232 212 221 201 206 205Z" fill="#E8ECF1"/>
+  <path d="M232 178 262 204.6 244 201 232 212 221 201 206 205.3Z" fill="#E8ECF1"/>
   <path d="M0 322Q110 270 220 318T390 304V520H0Z" fill="#3F6148"/>
   <path d="M0 392Q170 350 390 398V520H0Z" fill="#33503F"/>
   <ellipse cx="195" cy="335" rx="24" ry="4" fill="#2A4233"/>

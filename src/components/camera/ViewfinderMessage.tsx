@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { spacing } from '../../styles/metrics';
+import { radius, spacing } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { AppButton } from '../common/AppButton';
 import { DecorativeIcon } from '../common/DecorativeIcon';
 import { SecondaryText } from '../common/SecondaryText';
+
+/** On a shorter screen the viewfinder has room for the text only. */
+const MIN_SCREEN_HEIGHT_FOR_ICON = 740;
 
 interface ViewfinderMessageProps {
   icon: string;
@@ -23,6 +26,7 @@ export function ViewfinderMessage({
   action,
 }: ViewfinderMessageProps): ReactNode {
   const { colors } = useAppTheme();
+  const isCompact = useWindowDimensions().height < MIN_SCREEN_HEIGHT_FOR_ICON;
   return (
     <ScrollView
       nestedScrollEnabled
@@ -30,8 +34,16 @@ export function ViewfinderMessage({
       style={{ backgroundColor: colors.surface }}
       contentContainerStyle={styles.content}
     >
-      <DecorativeIcon name={icon} size={36} color={colors.accent} />
-      <Text role="heading" variant="titleMedium" style={styles.text}>
+      {!isCompact && (
+        <View style={[styles.disc, { backgroundColor: colors.surfaceVariant }]}>
+          <DecorativeIcon name={icon} size={48} color={colors.accent} />
+        </View>
+      )}
+      <Text
+        role="heading"
+        variant={isCompact ? 'titleMedium' : 'headlineSmall'}
+        style={styles.text}
+      >
         {title}
       </Text>
       <SecondaryText style={styles.text}>{message}</SecondaryText>
@@ -49,6 +61,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  disc: { padding: spacing.lg + spacing.xs, marginBottom: spacing.sm, borderRadius: radius.pill },
   text: { textAlign: 'center', maxWidth: 300 },
-  action: { minWidth: 120, marginTop: spacing.xs },
+  action: { minWidth: 120, marginTop: spacing.sm },
 });

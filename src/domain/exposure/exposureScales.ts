@@ -105,3 +105,8 @@ export function formatStopOffset(stops: number): string {
   const fraction = ['', '⅓', '⅔'][stepCount % STEPS_PER_STOP];
   return `${stops > 0 ? '+' : '−'}${wholeStops || ''}${fraction}`;
 }
+
+/** Adds `stepCount` third stops to `stops`, without accumulating floating-point error. */
+export function addSteps(stops: number, stepCount: number): number {
+  return (Math.round(stops * STEPS_PER_STOP) + stepCount) / STEPS_PER_STOP;
+}

@@ -1,1 +1,27 @@
-export const rangefinder = {};
+export const rangefinder = {
+  distance: 'Distance',
+  subjectHeight: 'Subject height',
+  editHeight: 'Change the subject height, now {{height}}',
+  unitLabel: 'Unit',
+  units: { m: 'Meters', ft: 'Feet' },
+  heightField: { m: 'Height in meters', ft: 'Height in feet' },
+  heightHint: 'The real height of whatever is between the two lines.',
+  heightInvalid: 'Enter a number from 0.02 to 999.',
+  presets: { adult: 'Adult', child: 'Child', head: 'Head', door: 'Door', car: 'Car' },
+  handles: { top: 'Top of the subject', bottom: 'Bottom of the subject' },
+  dragHint: 'Drag the lines to the subject’s top and bottom',
+  tooSmall: 'The lines are under 20 px apart. Move closer or pick a taller subject.',
+  tilted: 'The phone is tilted. Hold it upright.',
+  frozenTilted: 'This frame was taken at a tilt.',
+  freeze: 'Freeze',
+  resume: 'Unfreeze',
+  frozen: 'Frozen frame',
+  freezeFailed: 'The frame was not captured. Try again.',
+  lensFailed: 'The camera’s field of view could not be read.',
+  unavailable: {
+    title: 'No rangefinder on this phone',
+    message:
+      'Its camera does not report a field of view, which the distance depends on. The rangefinder will no longer appear in Tools.',
+    action: 'Back to Tools',
+  },
+};

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { COMPACT_FONT_SCALE } from '../../styles/metrics';
+import { useAppTheme } from '../../styles/theme';
+import { SecondaryText } from '../common/SecondaryText';
+
+const NARROW_SCREEN_WIDTH = 360;
+const MAX_CHARACTERS_AT_FULL_SIZE = 7;
+const LONG_VALUE_SCALE = 0.62;
+
+interface ReadoutFigureProps {
+  label: string;
+  /** Null shows a dash. */
+  value: string | null;
+  color: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A large figure under its label. */
+export function ReadoutFigure({ label, value, color, style }: ReadoutFigureProps): ReactNode {
+  const { colors, fonts } = useAppTheme();
+  const { width } = useWindowDimensions();
+  const font = width < NARROW_SCREEN_WIDTH ? fonts.displayMedium : fonts.displayLarge;
+  const text = value ?? '—';
+  const scale = text.length > MAX_CHARACTERS_AT_FULL_SIZE ? LONG_VALUE_SCALE : 1;
+
+  return (
+    <View accessible aria-label={`${label}: ${text}`} aria-live="polite" style={style}>
+      <SecondaryText
+        variant="labelSmall"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.label}
+      >
+        {label}
+      </SecondaryText>
+      <Text
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={[
+          font,
+          { fontSize: font.fontSize * scale, color: value === null ? colors.outline : color },
+        ]}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { textTransform: 'uppercase' },
+});

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { FrameExposure } from '../../domain/frames/frame';
+import { useLogFrame } from '../../hooks/film/useLogFrame';
+import { useAppSelector } from '../../store/hooks';
+import type { MeterRoll } from '../../store/meterSelectors';
+import { selectFrameCount } from '../../store/selectors';
+import { AppButton } from '../common/AppButton';
+
+interface LogExposureButtonProps {
+  roll: MeterRoll;
+  exposure: FrameExposure | null;
+}
+
+/** Logs the next frame of `roll` with the meter's settings. */
+export function LogExposureButton({ roll, exposure }: LogExposureButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const logFrame = useLogFrame();
+  const frameCount = useAppSelector((state) => selectFrameCount(state, roll.id));
+  const isRollFull = frameCount >= (roll.exposures ?? 0);
+
+  return (
+    <AppButton
+      variant="outlined"
+      label={isRollFull ? t('meter.rollFull') : t('meter.logFrame', { number: frameCount + 1 })}
+      isDisabled={isRollFull || !exposure}
+      onPress={() => exposure && logFrame(roll.id, exposure)}
+    />
+  );
+}
