@@ -1,0 +1,69 @@
+import type { FilmStock } from '../../catalog/types';
+import { joinFacts } from '../../utils/text';
+import { MAX_NAME_LENGTH } from '../limits';
+import { detectConventions } from './detectConventions';
+import type { FilmCsvOptions, FilmCsvResult, SkippedRow } from './importTypes';
+import { parseFilmRow, type RowContext } from './parseFilmRow';
+import { getColumnLabel, listRecognizedIndexes } from './parseHeader';
+import { readTables, type Table, type TableRow } from './readTables';
+import { createStockMatcher } from './stocks/createStockMatcher';
+
+function createSkippedRow(row: TableRow, reason: SkippedRow['reason']): SkippedRow {
+  return { rowNumber: row.rowNumber, reason, text: joinFacts(row.cells).slice(0, MAX_NAME_LENGTH) };
+}
+
+/** Lists the unrecognized columns that have a header or a value. */
+function listIgnoredColumns({ header, headerRow, rows }: Table): string[] {
+  const filledIndexes = new Set<number>();
+  for (const { cells } of [headerRow, ...rows]) {
+    cells.forEach((cell, index) => {
+      if (cell !== '' && index < header.cells.length) filledIndexes.add(index);
+    });
+  }
+  for (const index of listRecognizedIndexes(header)) filledIndexes.delete(index);
+  return [...filledIndexes].map((index) => getColumnLabel(header, index));
+}
+
+/** Parses a CSV or TSV film inventory, and matches its rows against `stocks`. Never throws. */
+export function parseFilmCsv(
+  text: string,
+  stocks: readonly FilmStock[],
+  now: Date,
+  options: FilmCsvOptions = {},
+): FilmCsvResult {
+  const result: FilmCsvResult = {
+    rows: [],
+    errors: [],
+    skippedRows: [],
+    ignoredColumns: [],
+    recoverableRowCount: 0,
+  };
+  const sheet = readTables(text);
+  if ('cause' in sheet) return { ...result, errors: [sheet] };
+
+  const context: RowContext = {
+    ...detectConventions(sheet, now, options),
+    now,
+    matchStock: createStockMatcher(stocks),
+  };
+  result.ignoredColumns = [...new Set(sheet.tables.flatMap(listIgnoredColumns))];
+  result.skippedRows = sheet.titleRows.map((row) => createSkippedRow(row, 'title'));
+
+  for (const { header, headerRow, rows } of sheet.tables) {
+    result.skippedRows.push(createSkippedRow(headerRow, 'header'));
+    for (const tableRow of rows) {
+      const rowResult = parseFilmRow(tableRow, header, context);
+      if ('skipReason' in rowResult) {
+        result.skippedRows.push(createSkippedRow(tableRow, rowResult.skipReason));
+      } else if ('errors' in rowResult) {
+        result.errors.push(...rowResult.errors);
+      } else {
+        const { row } = rowResult;
+        if (row.omittedCells.length > 0) result.recoverableRowCount += 1;
+        if (row.omittedCells.length === 0 || options.omitsInvalidValues) result.rows.push(row);
+        else result.errors.push(...row.omittedCells);
+      }
+    }
+  }
+  return result;
+}
