@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -6,7 +6,6 @@ import { Text, TouchableRipple } from 'react-native-paper';
 
 import { getGearName, type Gear } from '../../domain/gear/gear';
 import { useFormatters } from '../../hooks/useFormatters';
-import type { StackScreenProps } from '../../navigation/types';
 import { COMPACT_FONT_SCALE, spacing } from '../../styles/metrics';
 import { Card } from '../common/Card';
 import { SecondaryText } from '../common/SecondaryText';
@@ -21,14 +20,17 @@ export const GearCard = memo(function GearCard({ gear }: { gear: Gear }): ReactN
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const { fontScale } = useWindowDimensions();
-  const navigation = useNavigation<StackScreenProps<'GearDetail'>['navigation']>();
+  const navigation = useNavigation();
+
+  function openDetail(): void {
+    // `push` lets one detail screen open another; unguarded, a double tap would open two.
+    if (navigation.isFocused())
+      navigation.dispatch(StackActions.push('GearDetail', { gearId: gear.id }));
+  }
 
   return (
     <Card>
-      <TouchableRipple
-        role="button"
-        onPress={() => navigation.push('GearDetail', { gearId: gear.id })}
-      >
+      <TouchableRipple role="button" onPress={openDetail}>
         <View style={styles.content}>
           <GearCover gear={gear} />
           <View style={styles.facts}>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Gear } from '../../domain/gear/gear';
 import { computeRecoveryPercent, formatPercent } from '../../domain/gear/resale';
@@ -16,25 +16,35 @@ export function GearFigures({ gear, shotCount }: { gear: Gear; shotCount: number
   const shotLabel = t(gear.format === 'sheet' ? 'gear.detail.sheetsShot' : 'gear.detail.rollsShot');
 
   return (
-    <Card style={styles.card}>
-      <Figure label={t('gear.detail.paid')} value={formatPrice(gear.purchasePriceCents)} />
-      {isSold || gear.type === 'accessory' ? (
-        <Figure label={t('gear.detail.soldFor')} value={formatPrice(gear.salePriceCents)} />
-      ) : (
-        <Figure label={shotLabel} value={String(shotCount)} />
-      )}
-      <Figure label={t('gear.recoveryRate')} value={formatPercent(computeRecoveryPercent(gear))} />
+    <Card style={[styles.row, styles.card]}>
+      <Figure
+        label={t('gear.detail.paid')}
+        value={formatPrice(gear.purchasePriceCents)}
+        style={styles.figure}
+      />
+      <View style={[styles.row, styles.pair]}>
+        {isSold || gear.type === 'accessory' ? (
+          <Figure
+            label={t('gear.detail.soldFor')}
+            value={formatPrice(gear.salePriceCents)}
+            style={styles.figure}
+          />
+        ) : (
+          <Figure label={shotLabel} value={String(shotCount)} style={styles.figure} />
+        )}
+        <Figure
+          label={t('gear.recoveryRate')}
+          value={formatPercent(computeRecoveryPercent(gear))}
+        />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
+  card: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  figure: { flexGrow: 1 },
+  // When one row is too narrow, the last two figures wrap together.
+  pair: { flexGrow: 1, maxWidth: '100%' },
 });

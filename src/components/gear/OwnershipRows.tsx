@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import type { Gear } from '../../domain/gear/gear';
+import { getGearName, type Gear } from '../../domain/gear/gear';
 import type { TimeOwned } from '../../domain/gear/ownership';
 import { computeGainCents } from '../../domain/gear/resale';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -12,6 +12,9 @@ import { Card } from '../common/Card';
 import { DetailRows } from '../common/DetailRows';
 import { SectionLabel } from '../common/SectionLabel';
 import { formatTimeOwned } from './gearLabels';
+
+/** The app bar may truncate a longer name. */
+const MAX_TITLE_LENGTH = 16;
 
 interface OwnershipRowsProps {
   gear: Gear;
@@ -22,6 +25,7 @@ interface OwnershipRowsProps {
 export function OwnershipRows({ gear, timeOwned }: OwnershipRowsProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatPrice } = useFormatters();
+  const name = getGearName(gear);
   const gainCents = computeGainCents(gear);
   const isLoss = gainCents !== null && gainCents < 0;
 
@@ -30,6 +34,7 @@ export function OwnershipRows({ gear, timeOwned }: OwnershipRowsProps): ReactNod
       <SectionLabel label={t('gear.detail.ownership')} />
       <DetailRows
         rows={[
+          { label: t('gear.fields.name'), value: name.length > MAX_TITLE_LENGTH ? name : null },
           { label: t('gear.fields.purchasedAt'), value: formatDate(gear.purchasedAt) },
           { label: t('gear.fields.channel'), value: gear.channel },
           { label: t('gear.fields.soldAt'), value: gear.soldAt && formatDate(gear.soldAt) },

@@ -1,14 +1,20 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { COMPACT_FONT_SCALE } from '../../styles/metrics';
 import { SecondaryText } from '../common/SecondaryText';
 
+interface FigureProps {
+  label: string;
+  value: string;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** A large value above its label, for a card. */
-export function Figure({ label, value }: { label: string; value: string }): ReactNode {
+export function Figure({ label, value, style }: FigureProps): ReactNode {
   return (
-    <View accessible aria-label={`${label}: ${value}`}>
+    <View accessible aria-label={`${label}: ${value}`} style={style}>
       <Text variant="headlineLarge" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {value}
       </Text>

@@ -31,5 +31,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: 3 },
   swatch: { width: 10, height: 10, borderRadius: 3, marginRight: spacing.xs },
   label: { flex: 1 },
-  share: { minWidth: 36, textAlign: 'right' },
+  share: { minWidth: 38, textAlign: 'right' },
 });

@@ -9,29 +9,32 @@ import { spacing } from '../../styles/metrics';
 import { Card } from '../common/Card';
 import { Figure } from './Figure';
 
-/** The cards wrap when they do not fit one row; an amount is never shortened. */
+function AmountCard({ label, cents }: { label: string; cents: number }): ReactNode {
+  const { formatPrice } = useFormatters();
+  return (
+    <Card style={styles.card}>
+      <Figure label={label} value={formatPrice(cents)} />
+    </Card>
+  );
+}
+
+/** An amount is never shortened. When one row is too narrow, the last two cards wrap together. */
 export function TotalCards(): ReactNode {
   const { t } = useTranslation();
-  const { formatPrice } = useFormatters();
   const totals = useFocusedSelector(selectTotals);
-  const amounts = [
-    { label: t('stats.totalSpent'), cents: totals.spentCents },
-    { label: t('stats.recovered'), cents: totals.recoveredCents },
-    { label: t('stats.inStock'), cents: totals.inStockValueCents },
-  ];
-
   return (
     <View style={styles.row}>
-      {amounts.map(({ label, cents }) => (
-        <Card key={label} style={styles.card}>
-          <Figure label={label} value={formatPrice(cents)} />
-        </Card>
-      ))}
+      <AmountCard label={t('stats.totalSpent')} cents={totals.spentCents} />
+      <View style={[styles.row, styles.pair]}>
+        <AmountCard label={t('stats.recovered')} cents={totals.recoveredCents} />
+        <AmountCard label={t('stats.inStock')} cents={totals.inStockValueCents} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  card: { flexGrow: 1, minWidth: '30%', padding: spacing.md },
+  pair: { flexGrow: 2, maxWidth: '100%' },
+  card: { flexGrow: 1, minWidth: 100, padding: spacing.md },
 });

@@ -1,8 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { useStore } from 'react-redux';
 
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useAppStore } from '../../store/hooks';
 import type { RootState } from '../../store/types';
 
 /**
@@ -11,7 +10,7 @@ import type { RootState } from '../../store/types';
  */
 export function useFocusedSelector<Value>(selectValue: (state: RootState) => Value): Value {
   const isFocused = useIsFocused();
-  const store = useStore<RootState>();
+  const store = useAppStore();
   const [lastValue, setLastValue] = useState(() => selectValue(store.getState()));
   const value = useAppSelector((state) => (isFocused ? selectValue(state) : lastValue));
   if (value !== lastValue) setLastValue(value);

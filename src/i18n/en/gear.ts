@@ -87,7 +87,7 @@ export const gear = {
     title: 'Choose a model',
     search: 'Brand or model',
     noResultsTitle: 'Not in the catalog',
-    noResultsMessage: 'You can still add it. Only the specifications will be missing.',
+    noResultsMessage: 'You can still add it, without specifications.',
     enterByHand: 'Enter it yourself',
   },
   sale: {
@@ -121,7 +121,7 @@ export const gear = {
     loadFilm: 'Load film',
     inCamera: 'In this camera',
     withLens: 'Shooting with this lens',
-    ownership: 'Your copy',
+    ownership: 'Details',
     specifications: 'Key specifications',
     features: 'Features',
     matchingLenses: 'Your lenses that fit',

@@ -3,10 +3,10 @@ export const stats = {
   recovered: 'Recovered',
   inStock: 'In stock',
   emptyTitle: 'Nothing to count yet',
-  emptyMessage: 'Add film or gear to see what you spend, keep and shoot.',
+  emptyMessage: 'Add film or gear, and this page shows what you spend, keep and shoot.',
   addFilm: 'Add film',
   recovery: {
-    summary: '{{recovered}} back on sold gear that cost {{cost}}',
+    summary: '{{recovered}} back of {{cost}} paid',
     nothingSold: 'Mark gear as sold to see how much you get back.',
     costUnknown: 'Enter what you paid for your sold gear to see the rate.',
   },

@@ -117,7 +117,7 @@ export const gear: ChineseStrings<typeof english> = {
     loadFilm: '装卷',
     inCamera: '机内胶卷',
     withLens: '正在用这支镜头拍',
-    ownership: '我的记录',
+    ownership: '详细信息',
     specifications: '主要规格',
     features: '特点',
     matchingLenses: '我的同卡口镜头',

@@ -9,7 +9,7 @@ export const stats: ChineseStrings<typeof english> = {
   emptyMessage: '添加胶卷或器材，看看花了多少、存了多少、拍了多少。',
   addFilm: '添加胶卷',
   recovery: {
-    summary: '已售器材购入 {{cost}}，收回 {{recovered}}',
+    summary: '购入 {{cost}}，售出 {{recovered}}',
     nothingSold: '把器材标记为售出后，这里会显示收回了多少。',
     costUnknown: '填写已售器材的购入价格后即可计算。',
   },

@@ -3,6 +3,7 @@ import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppBar } from '../../components/common/AppBar';
+import { DoubleTapGuard } from '../../components/common/DoubleTapGuard';
 import { Screen } from '../../components/common/Screen';
 import { GearBanner } from '../../components/covers/GearCover';
 import { RollCard } from '../../components/film/RollCard';
@@ -42,7 +43,13 @@ function GearDetail({ gear }: { gear: Gear }): ReactNode {
       isScrollable
       header={<AppBar title={getGearName(gear)} actions={barActions} />}
       footer={
-        <GearDetailFooter gear={gear} onSell={actions.openSale} onRevertSale={actions.revertSale} />
+        <DoubleTapGuard content={gear}>
+          <GearDetailFooter
+            gear={gear}
+            onSell={actions.openSale}
+            onRevertSale={actions.revertSale}
+          />
+        </DoubleTapGuard>
       }
     >
       <GearBanner gear={gear} />
