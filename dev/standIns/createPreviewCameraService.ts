@@ -1,5 +1,5 @@
 import { normalizeExif } from '../../src/domain/camera/captureExif';
-import type { PixelRegion } from '../../src/domain/camera/captureGeometry';
+import type { CropRect } from '../../src/domain/split/computeCropRects';
 import type { CameraService, CapturedPhoto } from '../../src/services/camera/CameraService';
 import type { PermissionState } from '../../src/services/permissionState';
 import { createStaticPreview } from '../../test/fakes/createStaticPreview';
@@ -25,7 +25,7 @@ async function drawOnCanvas(uri: string): Promise<CanvasRenderingContext2D> {
   return context;
 }
 
-async function readPixels(uri: string, region: PixelRegion): Promise<Uint8Array> {
+async function readPixels(uri: string, region: CropRect): Promise<Uint8Array> {
   const context = await drawOnCanvas(uri);
   const { originX, originY, width, height } = region;
   return new Uint8Array(context.getImageData(originX, originY, width, height).data);

@@ -1,19 +1,11 @@
 import { clampNumber } from '../../utils/numbers';
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { CropRect } from '../split/computeCropRects';
+import type { ImageSize } from '../split/imageSize';
 
 /** A position as fractions of the width and the height, from the top left corner. */
 export interface RelativePoint {
   x: number;
   y: number;
-}
-
-export interface PixelRegion extends Size {
-  originX: number;
-  originY: number;
 }
 
 /** Points to the ground, in g. x is toward the screen's right, y toward its top, z toward the user. */
@@ -31,7 +23,7 @@ export const UPRIGHT_GRAVITY: Gravity = { x: 0, y: -1, z: 0 };
 const UPSIDE_DOWN_MIN_GRAVITY = 0.5;
 
 /** The capture's size tells portrait from landscape, and `gravity` tells which edge is down. */
-export function computeRotationDegrees(uprightSize: Size, gravity: Gravity): RotationDegrees {
+export function computeRotationDegrees(uprightSize: ImageSize, gravity: Gravity): RotationDegrees {
   if (uprightSize.width > uprightSize.height) return gravity.x > 0 ? 270 : 90;
   return gravity.y > UPSIDE_DOWN_MIN_GRAVITY ? 180 : 0;
 }
@@ -56,8 +48,8 @@ function undoRotation({ x, y }: RelativePoint, rotationDegrees: RotationDegrees)
 export function mapViewPointToRegion(
   viewPoint: RelativePoint,
   relativeSide: number,
-  capture: Size & { rotationDegrees: RotationDegrees },
-): PixelRegion {
+  capture: ImageSize & { rotationDegrees: RotationDegrees },
+): CropRect {
   const { width, height, rotationDegrees } = capture;
   const center = undoRotation(viewPoint, rotationDegrees);
   const side = Math.ceil(relativeSide * Math.min(width, height));
@@ -69,6 +61,9 @@ export function mapViewPointToRegion(
   };
 }
 
-export function rotateSize({ width, height }: Size, rotationDegrees: RotationDegrees): Size {
+export function rotateSize(
+  { width, height }: ImageSize,
+  rotationDegrees: RotationDegrees,
+): ImageSize {
   return rotationDegrees % 180 === 0 ? { width, height } : { width: height, height: width };
 }

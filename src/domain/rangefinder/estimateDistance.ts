@@ -1,4 +1,5 @@
-import type { Gravity, Size } from '../camera/captureGeometry';
+import type { Gravity } from '../camera/captureGeometry';
+import type { ImageSize } from '../split/imageSize';
 
 const MIN_PIXEL_HEIGHT = 20;
 
@@ -6,7 +7,7 @@ const FULL_FRAME_DIAGONAL_MM = 43.27;
 const MAX_TILT_DEGREES = 10;
 
 /** Returns the focal length in the unit of `imageSize`, the size of the unclipped camera image. */
-export function computeFocalPixels(focalLength35mm: number, imageSize: Size): number {
+export function computeFocalPixels(focalLength35mm: number, imageSize: ImageSize): number {
   return (focalLength35mm * Math.hypot(imageSize.width, imageSize.height)) / FULL_FRAME_DIAGONAL_MM;
 }
 

@@ -1,11 +1,13 @@
 import type { ComponentType } from 'react';
 
 import type { CaptureExif } from '../../domain/camera/captureExif';
-import type { PixelRegion, RotationDegrees, Size } from '../../domain/camera/captureGeometry';
+import type { RotationDegrees } from '../../domain/camera/captureGeometry';
+import type { CropRect } from '../../domain/split/computeCropRects';
+import type { ImageSize } from '../../domain/split/imageSize';
 import type { PermissionState } from '../permissionState';
 
 /** An upright JPEG in the cache directory. The caller deletes it with `deleteCapture`. */
-export interface CapturedPhoto extends Size {
+export interface CapturedPhoto extends ImageSize {
   uri: string;
   rotationDegrees: RotationDegrees;
   exif: CaptureExif;
@@ -28,7 +30,7 @@ export interface CameraService {
   /** The live image of the back camera. It fills its parent. */
   Preview: ComponentType<CameraPreviewProps>;
   /** Returns RGBA samples of `region`, at a reduced resolution. */
-  readPixels: (uri: string, region: PixelRegion) => Promise<Uint8Array>;
+  readPixels: (uri: string, region: CropRect) => Promise<Uint8Array>;
   /** Never rejects. */
   deleteCapture: (uri: string) => Promise<void>;
 }

@@ -6,7 +6,10 @@ import { normalizeExif } from '../../domain/camera/captureExif';
 import { computeRotationDegrees, UPRIGHT_GRAVITY } from '../../domain/camera/captureGeometry';
 import { createDeviceSensorService } from '../sensors/createDeviceSensorService';
 import type { CameraPreviewProps, CapturedPhoto } from './CameraService';
-import { convertToUprightJpeg } from './captureFiles';
+import { replaceWithReducedCopy } from './captureFiles';
+
+/** In pixels; enough for text recognition. */
+const MAX_CAPTURE_SIDE = 2000;
 
 const sensors = createDeviceSensorService();
 
@@ -35,7 +38,7 @@ export function DeviceCameraPreview({
       // Android then writes the camera's JPEG without decoding it at full size.
       skipProcessing: true,
     });
-    const { uri, width, height } = await convertToUprightJpeg(picture.uri);
+    const { uri, width, height } = await replaceWithReducedCopy(picture.uri, MAX_CAPTURE_SIDE);
     const rotationDegrees = computeRotationDegrees({ width, height }, gravity);
     return { uri, width, height, rotationDegrees, exif: normalizeExif(picture.exif) };
   }

@@ -1,55 +1,40 @@
 import { File } from 'expo-file-system';
-import {
-  ImageManipulator,
-  SaveFormat,
-  type ImageManipulatorContext,
-  type ImageResult,
-} from 'expo-image-manipulator';
 import { decode } from 'jpeg-js';
 
-import type { PixelRegion } from '../../domain/camera/captureGeometry';
+import type { CropRect } from '../../domain/split/computeCropRects';
+import { reduceImageSize, type ImageSize } from '../../domain/split/imageSize';
+import { createDeviceImageService } from '../images/createDeviceImageService';
 
-/** 1600 × 2133 in portrait, which is enough for text recognition. */
-const CAPTURE_WIDTH = 1600;
-const CAPTURE_QUALITY = 0.9;
-const SAMPLE_WIDTH = 24;
+const SAMPLE_SIDE = 24;
 
-async function saveJpeg(context: ImageManipulatorContext, quality: number): Promise<ImageResult> {
-  try {
-    const image = await context.renderAsync();
-    return await image
-      .saveAsync({ format: SaveFormat.JPEG, compress: quality })
-      .finally(() => image.release());
-  } finally {
-    context.release();
-  }
-}
+const images = createDeviceImageService();
 
 export async function deleteCapture(uri: string): Promise<void> {
-  try {
-    new File(uri).delete();
-  } catch {
-    // The system may have cleared the cache directory already.
-  }
+  images.deleteImage(uri);
 }
 
-/** Replaces the camera's file with a smaller one whose pixels have the EXIF orientation applied. */
-export async function convertToUprightJpeg(originalUri: string): Promise<ImageResult> {
+/** Deletes `uri` after writing a reduced copy whose pixels have the EXIF orientation applied. */
+export async function replaceWithReducedCopy(
+  uri: string,
+  maxLongSide: number,
+): Promise<ImageSize & { uri: string }> {
   try {
-    const context = ImageManipulator.manipulate(originalUri).resize({ width: CAPTURE_WIDTH });
-    return await saveJpeg(context, CAPTURE_QUALITY);
+    const image = await images.decodeImage(uri);
+    const size = reduceImageSize(image, maxLongSide);
+    return { ...size, uri: await image.writeResizedCopy(size).finally(image.releasePixels) };
   } finally {
-    await deleteCapture(originalUri);
+    images.deleteImage(uri);
   }
 }
 
 /** Crops and reduces natively, so that JavaScript decodes only a few hundred pixels. */
-export async function readPixels(uri: string, region: PixelRegion): Promise<Uint8Array> {
-  const context = ImageManipulator.manipulate(uri).crop(region).resize({ width: SAMPLE_WIDTH });
-  const sample = await saveJpeg(context, 1);
+export async function readPixels(uri: string, region: CropRect): Promise<Uint8Array> {
+  const image = await images.decodeImage(uri);
+  const cropUri = await image.writeCrop(region).finally(image.releasePixels);
+  const sample = await replaceWithReducedCopy(cropUri, SAMPLE_SIDE);
   try {
     return decode(await new File(sample.uri).bytes(), { useTArray: true }).data;
   } finally {
-    await deleteCapture(sample.uri);
+    images.deleteImage(sample.uri);
   }
 }
