@@ -58,7 +58,7 @@ export function addReminderListener(startListening: AppStartListening): void {
       queueTail = queueTail
         .then(() => {
           schedule ??= new ReminderSchedule(extra.services.notifications);
-          if (appActivated.match(action)) schedule.invalidateCache();
+          if (appActivated.match(action)) schedule.invalidateSchedule();
           return dispatch(reconcileReminders(schedule, isFirstExpiry));
         })
         // The user's change is already saved. The next run repeats whatever failed in this one.

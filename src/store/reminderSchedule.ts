@@ -1,7 +1,10 @@
 import type { Reminder } from '../domain/reminders/planReminders';
 import type { Language } from '../domain/settings/settings';
 import { getStock, type StocksById } from '../domain/stocks/stock';
-import type { NotificationScheduler } from '../services/notifications/NotificationScheduler';
+import type {
+  LocalNotification,
+  NotificationScheduler,
+} from '../services/notifications/NotificationScheduler';
 import { createReminderNotification } from './reminderNotification';
 
 /** Two equal keys give the same notification. A key is much cheaper than the translated text. */
@@ -16,13 +19,18 @@ export class ReminderSchedule {
   /** By notification id. An empty key means that the content is unknown. */
   private contentKeys = new Map<string, string>();
   private isStale = true;
+  /** By notification id. Translating 60 texts on each return to the foreground would drop frames. */
+  private readonly texts = new Map<
+    string,
+    { contentKey: string; notification: LocalNotification }
+  >();
 
   constructor(scheduler: NotificationScheduler) {
     this.scheduler = scheduler;
   }
 
   /** Makes the next update schedule everything: a force-stop on Android clears the alarms. */
-  invalidateCache(): void {
+  invalidateSchedule(): void {
     this.isStale = true;
   }
 
@@ -67,7 +75,13 @@ export class ReminderSchedule {
     const contentKey = getContentKey(reminder, stocksById, language);
     if (reminder.status === 'upcoming' && this.contentKeys.get(reminder.id) === contentKey) return;
 
-    const notification = createReminderNotification(reminder, stocksById, language);
+    const cachedText = this.texts.get(reminder.id);
+    const notification =
+      cachedText?.contentKey === contentKey
+        ? cachedText.notification
+        : createReminderNotification(reminder, stocksById, language);
+    this.texts.set(reminder.id, { contentKey, notification });
+
     if (reminder.status === 'upcoming') {
       await this.scheduler.scheduleNotification(notification, new Date(reminder.instant));
     } else {
