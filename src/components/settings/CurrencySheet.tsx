@@ -29,7 +29,7 @@ export function CurrencySheet({ currency, onDismiss }: CurrencySheetProps): Reac
   const changeCurrency = useCurrencyChange(onDismiss);
   const form = useForm({
     resolver: zodResolver(currencyFormSchema),
-    defaultValues: { symbol: SYMBOL_ROWS.flat().includes(currency) ? '' : currency },
+    defaultValues: { symbol: currency },
   });
   const submitForm = form.handleSubmit(({ symbol }) => changeCurrency(symbol));
 
@@ -57,6 +57,7 @@ export function CurrencySheet({ currency, onDismiss }: CurrencySheetProps): Reac
           hint={t('settings.currency.customHint')}
           placeholder="kr, zł, ₹"
           autoCapitalize="none"
+          selectTextOnFocus
         />
       </FormProvider>
     </BottomSheet>

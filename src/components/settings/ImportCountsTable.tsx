@@ -65,6 +65,6 @@ export function ImportCountsTable({ counts }: { counts: ImportCounts }): ReactNo
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  label: { flex: 1.6 },
+  label: { flex: 1.3 },
   cell: { flex: 1, textAlign: 'center' },
 });

@@ -47,9 +47,10 @@ export function useImportReview(backup: Backup, onImported: () => void): ImportR
       isDestructive: true,
     });
 
-  const applyImport = (): Promise<void> =>
-    runAction(async () => {
-      if (mode === 'replace' && hasRecords(collection) && !(await confirmReplace())) return;
+  async function applyImport(): Promise<void> {
+    if (isRunning) return;
+    if (mode === 'replace' && hasRecords(collection) && !(await confirmReplace())) return;
+    await runAction(async () => {
       const { settings = collection.settings } = await dispatch(importBackup(backup, mode));
       const messageKey = mode === 'merge' ? 'backup.import.merged' : 'backup.import.restored';
       playHaptic('success');
@@ -57,6 +58,7 @@ export function useImportReview(backup: Backup, onImported: () => void): ImportR
       showSnackbar(t(messageKey, { lng: settings.language }));
       onImported();
     });
+  }
 
   return { previews, mode, setMode, isImporting: isRunning, applyImport };
 }

@@ -11,7 +11,7 @@ export const settings = {
   currency: {
     title: 'Currency',
     common: 'Common symbols',
-    custom: 'Another symbol',
+    custom: 'Or type a symbol',
     customHint: 'Up to 5 characters. Amounts are not converted.',
     confirmTitle: 'Show prices in {{currency}}?',
     confirmMessage: 'Amounts are not converted: {{before}} becomes {{after}}.',
@@ -26,7 +26,7 @@ export const settings = {
     title: 'Delete all data',
     confirmTitle: 'Delete all data?',
     confirmMessage:
-      'This deletes {{records}}, and cancels every reminder. Your settings stay. It cannot be undone.',
+      'You have {{records}}.\n\nEvery record and reminder is deleted for good. Your settings stay.',
     exportFirst: 'Export a backup first',
     confirm: 'Delete everything',
     done: 'All data deleted',

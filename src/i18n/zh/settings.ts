@@ -13,7 +13,7 @@ export const settings: ChineseStrings<typeof english> = {
   currency: {
     title: '货币',
     common: '常用符号',
-    custom: '其他符号',
+    custom: '或自行输入',
     customHint: '最多 5 个字符，金额不会换算。',
     confirmTitle: '改用 {{currency}} 显示价格？',
     confirmMessage: '金额不会换算：{{before}} 将显示为 {{after}}。',

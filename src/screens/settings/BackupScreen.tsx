@@ -31,7 +31,8 @@ export function BackupScreen(): ReactNode {
   return (
     <Screen isScrollable header={<AppBar title={t('backup.title')} />}>
       <View style={styles.status}>
-        <Illustration name="backup" size={120} />
+        {/* The backup illustration has a check mark. */}
+        <Illustration name={lastExportAt === null ? 'film' : 'backup'} size={120} />
         <Text variant="headlineSmall" style={styles.statusText}>
           {formatLastExport(lastExportAt)}
         </Text>
