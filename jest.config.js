@@ -34,6 +34,11 @@ module.exports = {
       testMatch: ['**/*.test.tsx'],
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/setup/setUpScreenTests.ts'],
+      // Jest ignores the "react-native" entry that Metro uses; the CommonJS build has no worklets.
+      moduleNameMapper: {
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
       transformIgnorePatterns: [
         `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
         ...expoPreset.transformIgnorePatterns.slice(1),

@@ -10,11 +10,20 @@ import {
   spacing,
 } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
+import { DecorativeIcon } from './DecorativeIcon';
+
+/** The outlined button adds its border to the height. */
+const CONTENT_HEIGHTS = {
+  contained: CONTROL_HEIGHT,
+  outlined: CONTROL_HEIGHT - 2,
+  'contained-tonal': MIN_TOUCH_SIZE,
+  text: MIN_TOUCH_SIZE,
+};
 
 interface AppButtonProps {
   label: string;
   onPress: () => void;
-  variant?: 'contained' | 'contained-tonal' | 'outlined' | 'text';
+  variant?: keyof typeof CONTENT_HEIGHTS;
   icon?: string;
   accessibilityLabel?: string;
   isDestructive?: boolean;
@@ -41,7 +50,7 @@ export function AppButton({
   return (
     <Button
       mode={variant}
-      icon={icon}
+      icon={icon && (({ color }) => <DecorativeIcon name={icon} size={20} color={color} />)}
       loading={isLoading}
       disabled={isDisabled}
       onPress={() => onPress()}
@@ -51,7 +60,7 @@ export function AppButton({
         isDestructive ? { colors: { primary: colors.error, onPrimary: colors.onError } } : undefined
       }
       style={[styles.button, style]}
-      contentStyle={isLarge ? styles.largeContent : styles.content}
+      contentStyle={{ minHeight: CONTENT_HEIGHTS[variant] }}
       labelStyle={[isLarge && styles.largeLabel, !hasIcon && styles.labelWithoutIcon]}
     >
       {label}
@@ -61,8 +70,6 @@ export function AppButton({
 
 const styles = StyleSheet.create({
   button: { borderRadius: radius.pill },
-  content: { minHeight: MIN_TOUCH_SIZE },
-  largeContent: { minHeight: CONTROL_HEIGHT },
   largeLabel: { fontSize: 15 },
   labelWithoutIcon: { marginHorizontal: spacing.md + 2 },
 });

@@ -38,9 +38,12 @@ export function ToolbarMenu({ icon, label, sections }: ToolbarMenuProps): ReactN
     />
   );
 
+  // A mounted Menu runs its closing animation and takes the focus, even if it was never open.
+  if (!isOpen) return button;
+
   return (
     <Menu
-      visible={isOpen}
+      visible
       onDismiss={() => setIsOpen(false)}
       anchor={button}
       anchorPosition="bottom"

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { buildRollSections, type RollSection } from '../../domain/rolls/buildRollSections';
 import { filterRollGroups, type RollFilters } from '../../domain/rolls/filterRollGroups';
 import type { RollGroup } from '../../domain/rolls/groupRolls';
-import type { RollStage } from '../../domain/rolls/roll';
 import { useRollGroupActions } from '../../hooks/film/useRollGroupActions';
 import type { RollSelection } from '../../hooks/film/useRollSelection';
 import { selectSortedRollGroups } from '../../store/filmSelectors';
@@ -50,9 +49,9 @@ export function RollSectionList({
     [collapsedKeys, sections],
   );
 
-  function getSectionLabel({ key }: RollSection): string {
-    if (rollSectionMode === 'stage') return t(`stages.${key as RollStage}`);
-    return key || t(`film.list.emptySection.${rollSectionMode}`);
+  function getSectionLabel({ mode, key }: RollSection): string {
+    if (mode === 'stage') return t(`stages.${key}`);
+    return key || t(`film.list.emptySection.${mode}`);
   }
 
   function renderItem(item: ListItem): ReactNode {

@@ -5,47 +5,57 @@ import { getStock, type StocksById } from '../stocks/stock';
 import type { RollGroup } from './groupRolls';
 import type { Roll, RollStage } from './roll';
 
-export interface RollSection {
-  /** A stage, or a storage note or brand in upper case; empty for rolls without one. */
-  key: string;
-  rollCount: number;
-  groups: readonly RollGroup[];
-}
+type SectionHeading =
+  | { mode: 'stage'; key: RollStage }
+  /** `key` is the storage note or the brand in upper case; empty for rolls without one. */
+  | { mode: 'storage' | 'brand'; key: string };
+
+export type RollSection = SectionHeading & { rollCount: number; groups: readonly RollGroup[] };
 
 /** The rolls that wait for an action come first. */
-const STAGE_ORDER: readonly string[] = [
-  'loaded',
-  'finished',
-  'in_stock',
-  'developed',
-] satisfies RollStage[];
+const STAGE_ORDER = ['loaded', 'finished', 'in_stock', 'developed'] as const;
 
-function compareStageKeys(left: string, right: string): number {
-  return STAGE_ORDER.indexOf(left) - STAGE_ORDER.indexOf(right);
+function createSection(heading: SectionHeading, groups: readonly RollGroup[]): RollSection {
+  return { ...heading, groups, rollCount: groups.reduce((sum, group) => sum + group.length, 0) };
 }
 
-/** Alphabetical, with the empty key last. */
-function compareTextKeys(left: string, right: string): number {
-  return Number(left === '') - Number(right === '') || compareText(left, right);
+function buildStageSections(groups: readonly RollGroup[]): RollSection[] {
+  const groupsByStage = groupBy(groups, (group) => group[0].stage);
+  return STAGE_ORDER.flatMap((key) => {
+    const stageGroups = groupsByStage.get(key);
+    return stageGroups ? createSection({ mode: 'stage', key }, stageGroups) : [];
+  });
+}
+
+/** Sorts the sections alphabetically, with the one for an empty text last. */
+function buildTextSections(
+  groups: readonly RollGroup[],
+  mode: 'storage' | 'brand',
+  getText: (roll: Roll) => string,
+): RollSection[] {
+  return [...groupBy(groups, (group) => getText(group[0]).toUpperCase())]
+    .sort(
+      ([left], [right]) => Number(left === '') - Number(right === '') || compareText(left, right),
+    )
+    .map(([key, sectionGroups]) => createSection({ mode, key }, sectionGroups));
 }
 
 export function buildRollSections(
   groups: readonly RollGroup[],
-  sectionMode: Preferences['rollSectionMode'],
+  mode: Preferences['rollSectionMode'],
   stocksById: StocksById,
 ): RollSection[] {
-  function getSectionKey(roll: Roll): string {
-    if (sectionMode === 'stage') return roll.stage;
-    const text = sectionMode === 'storage' ? roll.note : getStock(stocksById, roll.stockId).brand;
-    return text.toUpperCase();
+  switch (mode) {
+    case 'stage':
+      return buildStageSections(groups);
+    case 'brand':
+      return buildTextSections(groups, mode, (roll) => getStock(stocksById, roll.stockId).brand);
+    case 'storage':
+      // A used roll keeps its storage note, but is no longer stored there.
+      return buildStageSections(groups).flatMap((section) =>
+        section.key === 'in_stock'
+          ? buildTextSections(section.groups, mode, (roll) => roll.note)
+          : section,
+      );
   }
-
-  const compareKeys = sectionMode === 'stage' ? compareStageKeys : compareTextKeys;
-  return [...groupBy(groups, (group) => getSectionKey(group[0]))]
-    .map(([key, sectionGroups]) => ({
-      key,
-      rollCount: sectionGroups.reduce((sum, group) => sum + group.length, 0),
-      groups: sectionGroups,
-    }))
-    .sort((left, right) => compareKeys(left.key, right.key));
 }

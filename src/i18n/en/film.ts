@@ -143,11 +143,11 @@ export const film = {
   delete: {
     title: 'Delete {{name}}?',
     message:
-      'Its dates, notes and costs leave your collection and your statistics. This cannot be undone.',
+      'The dates, notes and costs leave your collection and your statistics. This cannot be undone.',
     messageWithFrames_one:
-      'Its dates, notes, costs and {{count}} logged frame are lost. This cannot be undone.',
+      'The dates, notes, costs and {{count}} logged frame are lost. This cannot be undone.',
     messageWithFrames_other:
-      'Its dates, notes, costs and {{count}} logged frames are lost. This cannot be undone.',
+      'The dates, notes, costs and {{count}} logged frames are lost. This cannot be undone.',
     one: 'Delete one',
     all: 'Delete all {{total}}',
     done: 'Deleted {{amount}}',
@@ -170,7 +170,7 @@ export const film = {
     holdsWarning: 'This camera already holds {{name}}. Continue only if it has another back.',
     formatWarning: 'This camera takes a different format from this film.',
     noCameraTitle: 'Which camera is it going in?',
-    noCameraMessage: 'Add your camera once, and it is ready for every roll.',
+    noCameraMessage: 'Add it once, and pick it for every later roll.',
   },
   move: {
     title: 'Move to another camera',
