@@ -14,7 +14,7 @@ import { SecondaryText } from '../common/SecondaryText';
 
 const NARROW_SCREEN_WIDTH = 360;
 const MAX_CHARACTERS_AT_FULL_SIZE = 7;
-const LONG_VALUE_SCALE = 0.62;
+const REDUCED_SCALE = 0.62;
 
 interface ReadoutFigureProps {
   label: string;
@@ -30,7 +30,8 @@ export function ReadoutFigure({ label, value, color, style }: ReadoutFigureProps
   const { width } = useWindowDimensions();
   const font = width < NARROW_SCREEN_WIDTH ? fonts.displayMedium : fonts.displayLarge;
   const text = value ?? '—';
-  const scale = text.length > MAX_CHARACTERS_AT_FULL_SIZE ? LONG_VALUE_SCALE : 1;
+  const isShortNumber = /\d/.test(text) && text.length <= MAX_CHARACTERS_AT_FULL_SIZE;
+  const scale = isShortNumber ? 1 : REDUCED_SCALE;
 
   return (
     <View accessible aria-label={`${label}: ${text}`} aria-live="polite" style={style}>

@@ -10,7 +10,7 @@ import { radius, SCREEN_MARGIN } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { Card } from '../common/Card';
 
-const STOP_WIDTH = 56;
+const MIN_STOP_WIDTH = 50;
 const TRACK_PADDING = 6;
 const MAX_FONT_SCALE = 1.15;
 
@@ -18,12 +18,14 @@ interface ScaleStopProps {
   index: number;
   label: string;
   computedLabel: string;
+  isShutter: boolean;
   isSelected: boolean;
+  width: number;
   onSelect: (index: number) => void;
 }
 
 const ScaleStop = memo(function ScaleStop(props: ScaleStopProps): ReactNode {
-  const { index, label, computedLabel, isSelected, onSelect } = props;
+  const { index, label, computedLabel, isShutter, isSelected, width, onSelect } = props;
   const { colors } = useAppTheme();
   return (
     <TouchableRipple
@@ -32,13 +34,13 @@ const ScaleStop = memo(function ScaleStop(props: ScaleStopProps): ReactNode {
       aria-checked={isSelected}
       aria-label={`${label}, ${computedLabel}`}
       onPress={() => onSelect(index)}
-      style={[styles.stop, isSelected && { backgroundColor: colors.accent }]}
+      style={[styles.stop, { width }, isSelected && { backgroundColor: colors.accent }]}
     >
       <View style={styles.labels}>
         <Text
           variant="headlineMedium"
           allowFontScaling={false}
-          style={[label.includes('/') && styles.fraction, isSelected && { color: colors.onAccent }]}
+          style={[isShutter && styles.shutterLabel, isSelected && { color: colors.onAccent }]}
         >
           {label}
         </Text>
@@ -57,15 +59,22 @@ const ScaleStop = memo(function ScaleStop(props: ScaleStopProps): ReactNode {
   );
 });
 
+/** Fits an odd number of stops, so that none is cut off while the selected one is centered. */
+function computeStopWidth(trackWidth: number): number {
+  const maxCount = Math.floor(trackWidth / MIN_STOP_WIDTH);
+  return trackWidth / (maxCount % 2 === 1 ? maxCount : maxCount - 1);
+}
+
 /** Every stop of the fixed setting, above the value that gives the same exposure. */
 export function ExposureScale({ exposure }: { exposure: Exposure }): ReactNode {
   const { t } = useTranslation();
   const { priority, equivalents, fixedStop, selectStop } = exposure;
   const scrollView = useRef<ScrollView>(null);
   const trackWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
+  const stopWidth = computeStopWidth(trackWidth);
 
   const selectedPosition = equivalents.findIndex(({ stop }) => stop === fixedStop);
-  const selectedCenter = TRACK_PADDING + (selectedPosition + 0.5) * STOP_WIDTH;
+  const selectedCenter = TRACK_PADDING + (selectedPosition + 0.5) * stopWidth;
   const x = Math.max(0, selectedCenter - trackWidth / 2);
   const stopCount = equivalents.length;
   const laidOutStopCount = useRef(0);
@@ -104,7 +113,9 @@ export function ExposureScale({ exposure }: { exposure: Exposure }): ReactNode {
             index={stop.index}
             label={priority === 'aperture' ? stop.label : formatShutter(stop.value)}
             computedLabel={formatComputedValue(solution)}
+            isShutter={priority === 'shutter'}
             isSelected={stop === fixedStop}
+            width={stopWidth}
             onSelect={selectStop}
           />
         ))}
@@ -115,8 +126,8 @@ export function ExposureScale({ exposure }: { exposure: Exposure }): ReactNode {
 
 const styles = StyleSheet.create({
   track: { padding: TRACK_PADDING },
-  stop: { width: STOP_WIDTH, height: 58, justifyContent: 'center', borderRadius: radius.control },
+  stop: { height: 58, justifyContent: 'center', borderRadius: radius.control },
   labels: { alignItems: 'center' },
-  fraction: { fontSize: 19 },
+  shutterLabel: { fontSize: 17 },
   computedLabel: { fontSize: 12 },
 });

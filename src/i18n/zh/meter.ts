@@ -84,7 +84,7 @@ export const meter: ChineseStrings<typeof english> = {
   reciprocity: {
     time: '倒易律补偿：请曝光 {{time}}。',
     aperture: '倒易律补偿：时间不变，光圈开到 {{aperture}}。',
-    noData: '超过 1 秒时，多数胶片需延长曝光，请查阅技术资料。',
+    noData: '多数胶片超过 1 秒需延长曝光，请查阅说明书。',
     noFigure: '厂商未给出此时长的倒易律数据。',
     notRecommended: '厂商不建议曝光这么长时间。',
   },
