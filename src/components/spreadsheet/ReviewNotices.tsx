@@ -29,7 +29,7 @@ export function ReviewNotices({ review }: { review: SpreadsheetReview }): ReactN
             <SecondaryText>{t('spreadsheet.review.dateHint')}</SecondaryText>
           </View>
           <ChoiceChips
-            layout="fill"
+            layout={ambiguousDate.dateCandidates.length > 2 ? 'wrap' : 'fill'}
             options={ambiguousDate.dateCandidates.map(({ order, date }) => ({
               value: order,
               label: formatDate(date),

@@ -15,7 +15,7 @@ export const REMAINING_QUANTITY_NAMES = splitNames(
 export const HEADER_NAMES_BY_FIELD = {
   name: splitNames(
     `filmstock filmstockname filmname stockname film films filmstocks filmmodel emulsion model
-    modelname productname product name itemname item stock filmtype description
+    modelname productname product name itemname item stock filmtype description type
     型号 胶卷型号 胶片型号 胶卷名称 胶片名称 名称 品名 产品名称 商品名称 胶卷 胶片 菲林 底片 型號 名稱 膠卷`,
   ),
   brand: splitNames(

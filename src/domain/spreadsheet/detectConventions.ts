@@ -16,6 +16,8 @@ export interface Conventions {
 
 const DATE_FIELDS: Field[] = ['purchasedAt', 'expiry'];
 
+const SHORT_ISO_DATE = /^\d\d-\d\d-\d\d$/;
+
 const HEADER_HINTS: [DateOrder, RegExp][] = [
   ['dayFirst', /\bdd?\Wmm?\Wy/i],
   ['monthFirst', /\bmm?\Wdd?\Wy/i],
@@ -33,15 +35,18 @@ function detectDateOrders(tables: readonly Table[], now: Date): DateOrder[] {
   const headerText = tables
     .flatMap(({ header }) => DATE_FIELDS.map((field) => getCell(header.cells, header, field)))
     .join(' ');
-  // A two-digit year comes first only in Chinese usage: "26.3.14".
-  const usualOrders: DateOrder[] = /[一-鿿]/.test(headerText)
+  const dateTexts = [...new Set(listCells(tables, DATE_FIELDS))];
+  // A two-digit year comes first only in Chinese usage ("26.3.14") and in short ISO dates.
+  const canStartWithYear =
+    /[一-鿿]/.test(headerText) || dateTexts.some((text) => SHORT_ISO_DATE.test(text));
+  const usualOrders: DateOrder[] = canStartWithYear
     ? ['dayFirst', 'monthFirst', 'yearFirst']
     : ['dayFirst', 'monthFirst'];
 
   const provenOrders = new Set(
     HEADER_HINTS.filter(([, hint]) => hint.test(headerText)).map(([order]) => order),
   );
-  for (const text of new Set(listCells(tables, DATE_FIELDS))) {
+  for (const text of dateTexts) {
     const allParts = listDateParts(text, now);
     const [order, otherOrder] = usualOrders.filter((usualOrder) =>
       allParts.some((parts) => parts.order === usualOrder),

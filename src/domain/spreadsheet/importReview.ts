@@ -1,10 +1,10 @@
 import { groupBy } from '../../utils/collections';
 import type { Collection } from '../collection';
-import { FILM_FORMATS } from '../formats';
 import { getRollGroupKey } from '../rolls/groupRolls';
 import type { RollPurchase } from '../rolls/rollForms';
 import type { Stock, StocksById } from '../stocks/stock';
 import type { Assumption, FilmName, FilmRow } from './importTypes';
+import { getDefaultFormat } from './parseFilmRow';
 import { createCustomStockFinder, getFilmKey, normalizeBrand } from './stocks/customStockNames';
 
 export type StockChoice = { stockId: string } | { customFilm: FilmName };
@@ -62,7 +62,7 @@ export function buildReviewRows(
     return filmRows.map((source): ReviewRow => {
       const { quantity, unitPriceCents, purchasedAt, expiry, note, assumptions } = source;
       const format = assumptions.includes('defaultFormat')
-        ? (stock?.formats[0] ?? FILM_FORMATS[0])
+        ? getDefaultFormat(stock)
         : source.format;
       const purchase = { quantity, format, unitPriceCents, purchasedAt, expiry, note };
       const isInStock =

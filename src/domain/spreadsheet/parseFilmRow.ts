@@ -1,5 +1,5 @@
 import { joinFacts } from '../../utils/text';
-import { FILM_FORMATS } from '../formats';
+import { FILM_FORMATS, type FilmFormat } from '../formats';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../limits';
 import { parseFilmFormat } from '../recognition/parseFilmFormat';
 import { findCurrencySign, normalizeCurrencySign } from './cells/currencySigns';
@@ -85,6 +85,10 @@ function readOptionalValues(
   };
 }
 
+export function getDefaultFormat(stock: { formats: readonly FilmFormat[] } | null): FilmFormat {
+  return stock?.formats[0] ?? FILM_FORMATS[0];
+}
+
 export function parseFilmRow(tableRow: TableRow, header: Header, context: RowContext): RowResult {
   const { rowNumber, cells } = tableRow;
   const reader = new RowReader(tableRow, header);
@@ -108,23 +112,26 @@ export function parseFilmRow(tableRow: TableRow, header: Header, context: RowCon
   const { iso, ...purchaseValues } = readOptionalValues(optionalReader, header, context);
   const brand = readName(reader, 'brand');
   const film = { brand: isUnknownValue(brand) ? '' : brand, model: readName(reader, 'name'), iso };
-  const format = reader.readValue('format', parseFormatCell) ?? parseFilmFormat([film.model]);
+  const cellFormat = reader.readValue('format', parseFormatCell);
+  const statedFormat = cellFormat ?? parseFilmFormat([film.model]);
   const note = readNote(reader);
-  const { stock, assumption } = context.matchStock(film, format);
+  const { stock, assumption } = context.matchStock(film, statedFormat);
   if (film.model === '' && !stock) reader.reportError('name', { cause: 'missingName' });
   if (reader.errors.length > 0) return { errors: [...reader.errors, ...optionalReader.errors] };
 
+  const defaultFormat = getDefaultFormat(stock);
+  const format = statedFormat ?? defaultFormat;
   const assumptions = [...optionalReader.assumptions];
   if (assumption) assumptions.unshift(assumption);
   if (quantity === null) assumptions.push('defaultQuantity');
-  if (format === null) assumptions.push('defaultFormat');
+  if (cellFormat === null && format === defaultFormat) assumptions.push('defaultFormat');
   return {
     row: {
       rowNumber,
       film,
       stockId: stock?.id ?? null,
       quantity: quantity ?? 1,
-      format: format ?? stock?.formats[0] ?? FILM_FORMATS[0],
+      format,
       ...purchaseValues,
       note,
       assumptions,

@@ -24,7 +24,8 @@ const SYNONYM_SEPARATOR = /[/&]| or | and |(?<=[a-z]) ?(?=[一-鿿])|(?<=[一-�
 /** Reduces "Price (USD)" to "price", and a list of synonyms such as "品牌/Brand" to its first. */
 function normalizeHeaderName(cell: string): string {
   if (cell.length > MAX_NAME_LENGTH) return '';
-  const text = foldText(cell).replace(REMARK, '').replace(DATE_FORMAT, '');
+  // "Film #" is a serial number, not a name.
+  const text = foldText(cell).replace(REMARK, '').replace(DATE_FORMAT, '').replace(/#$/, 'number');
   const parts = text
     .replace(findCurrencySign(text) ?? '', '')
     .split(SYNONYM_SEPARATOR)

@@ -2,7 +2,7 @@ import type { FilmStock } from '../../../catalog/types';
 import type { FilmFormat } from '../../formats';
 import { isDescriptive } from '../../recognition/stocks/nameTokens';
 import type { Assumption, FilmName } from '../importTypes';
-import { buildStockVocabulary, compactName, type StockVocabulary } from './stockVocabulary';
+import { compactName, getStockVocabulary, type StockVocabulary } from './stockVocabulary';
 
 export interface StockMatch {
   stock: FilmStock | null;
@@ -54,8 +54,9 @@ function hasShortName({ stock, tokens, modelTokens }: Candidate): boolean {
 }
 
 /** "Acros 100" is an alias of Acros II, but also the name of its predecessor. */
-function lacksGeneration({ modelTokens, tokens }: Candidate): boolean {
-  return modelTokens.includes('ii') && !tokens.some((token) => /ii$|^2$/.test(token));
+function lacksGeneration({ stock, tokens }: Candidate): boolean {
+  const isGeneration = (token: string): boolean => /(?<!i)ii$|^2$/.test(token);
+  return stock.model.endsWith(' II') && !tokens.some(isGeneration);
 }
 
 /** Distinguishes "400D" (CineStill) from "D400" (Delta). */
@@ -119,7 +120,7 @@ function selectMatch(
  * its tokens belong to that stock, so "Velvia 100F" never becomes Velvia 100.
  */
 export function createStockMatcher(stocks: readonly FilmStock[]): StockMatcher {
-  const vocabularies = stocks.map(buildStockVocabulary);
+  const vocabularies = stocks.map(getStockVocabulary);
   const matchesByKey = new Map<string, StockMatch>();
 
   function matchName(name: string, iso: number | null, format: FilmFormat | null): StockMatch {

@@ -64,7 +64,7 @@ function buildTokenPattern(tokens: readonly string[]): RegExp {
   return new RegExp([...alternatives, ' '].join('|'), 'gy');
 }
 
-export function buildStockVocabulary(stock: FilmStock): StockVocabulary {
+function buildStockVocabulary(stock: FilmStock): StockVocabulary {
   const brandTokens = [stock.brand, ...stock.brandAliases].map(compactName);
   const nameTokens = [stock.model, ...stock.aliases, String(stock.iso)].flatMap(listTokens);
   const fillerWords = [...GENERIC_WORDS, ...WORDS_BY_KIND[stock.kind]].filter(
@@ -87,4 +87,13 @@ export function buildStockVocabulary(stock: FilmStock): StockVocabulary {
     modelTokens: getTokens(stock.model).filter((token) => !FAMILY_WORDS.includes(token)),
     aliasTokens: stock.aliases.map(getTokens),
   };
+}
+
+const vocabulariesByStock = new WeakMap<FilmStock, StockVocabulary>();
+
+/** Cached, because each option of the review parses the file again. */
+export function getStockVocabulary(stock: FilmStock): StockVocabulary {
+  const vocabulary = vocabulariesByStock.get(stock) ?? buildStockVocabulary(stock);
+  vocabulariesByStock.set(stock, vocabulary);
+  return vocabulary;
 }
