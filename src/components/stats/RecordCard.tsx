@@ -6,7 +6,7 @@ import { COMPACT_FONT_SCALE, spacing } from '../../styles/metrics';
 import { Card } from '../common/Card';
 import { SecondaryText } from '../common/SecondaryText';
 
-const MIN_NAME_WIDTH = 100;
+const MIN_NAME_WIDTH = 88;
 
 interface RecordCardProps {
   cover: ReactNode;

@@ -15,6 +15,8 @@ import { CHART_CARD_PADDING } from './ChartCard';
 import { PLOT_HEIGHT, SpendingBars } from './SpendingBars';
 
 const TICK_CHARACTER_WIDTH = 7;
+/** In a narrower column, the Chinese labels 10, 11 and 12 would touch. */
+const MIN_COLUMN_WIDTH = 18;
 
 interface SpendingChartProps {
   months: readonly MonthlySpending[];
@@ -32,6 +34,7 @@ export function SpendingChart({ months, selectedIndex, onSelect }: SpendingChart
   const axis = useMemo(() => computeSpendingAxis(months, settings), [months, settings]);
   const maxLabelLength = Math.max(...axis.tickLabels.map((label) => label.length));
   const axisWidth = maxLabelLength * TICK_CHARACTER_WIDTH + spacing.sm;
+  const isNarrow = (width - axisWidth) / months.length < MIN_COLUMN_WIDTH;
 
   function describeMonth({ month, totalCents, centsByCategory }: MonthlySpending): string {
     return t('stats.spending.monthSummary', {
@@ -65,6 +68,7 @@ export function SpendingChart({ months, selectedIndex, onSelect }: SpendingChart
                 allowFontScaling={false}
                 style={[
                   styles.monthLabel,
+                  isNarrow && styles.narrowMonthLabel,
                   { color: isSelected ? colors.onPrimaryContainer : colors.onSurfaceVariant },
                 ]}
               >
@@ -91,5 +95,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.badge,
   },
   monthLabel: { fontSize: 11, lineHeight: 16 },
+  narrowMonthLabel: { fontSize: 10 },
   drawing: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
 });

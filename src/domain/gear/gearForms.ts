@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { formatAmount } from '../../utils/money';
 import { optionalNameTextSchema, priceTextSchema } from '../fieldSchemas';

@@ -8,8 +8,8 @@ import type { GearType } from './gearType';
 import { getModelSearchText } from './modelSearch';
 
 export const GEAR_STATUS_FILTERS = ['all', 'owned', 'sold'] as const;
-export type GearStatusFilter = (typeof GEAR_STATUS_FILTERS)[number];
-export type GearSortOrder = Preferences['gearSortOrder'];
+type GearStatusFilter = (typeof GEAR_STATUS_FILTERS)[number];
+type GearSortOrder = Preferences['gearSortOrder'];
 
 export interface GearFilter {
   query: string;

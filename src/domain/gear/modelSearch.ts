@@ -3,7 +3,7 @@ import type { GearModel } from '../../catalog/types';
 import { buildSearchText, filterByQuery } from '../../utils/search';
 import type { GearType } from './gearType';
 
-export interface ModelFilter {
+interface ModelFilter {
   query: string;
   type: GearType;
   /** When false, a query also finds models of the other types. */

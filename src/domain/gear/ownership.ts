@@ -6,7 +6,7 @@ import type { Gear } from './gear';
 
 const MONTHS_PER_YEAR = 12;
 
-export interface OwnershipPeriod {
+interface OwnershipPeriod {
   startDate: string;
   endDate: string;
 }

@@ -20,7 +20,7 @@ export interface Breakdown<Key> {
   slices: Slice<Key>[];
 }
 
-export interface KeyCount<Key> {
+interface KeyCount<Key> {
   key: Key;
   count: number;
 }

@@ -3,7 +3,7 @@ import { summarizeGear } from '../gear/summarizeGear';
 import type { Roll } from '../rolls/roll';
 import { summarizeStock } from '../rolls/summarizeStock';
 
-export interface Totals {
+interface Totals {
   /** Film at every stage, developing, and gear whether owned or sold. */
   spentCents: number;
   recoveredCents: number;

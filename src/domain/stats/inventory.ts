@@ -6,7 +6,7 @@ import { getFilmType, type FilmType } from '../stocks/filmType';
 import { getStock, type StocksById } from '../stocks/stock';
 import { computeBreakdown, type Breakdown } from './breakdown';
 
-export interface Inventory<Type> {
+interface Inventory<Type> {
   /** The key of items without a brand is the empty string. */
   byBrand: Breakdown<string>;
   byType: Breakdown<Type>;

@@ -3,7 +3,7 @@ import { getCalendarDate, getMonthOfDate } from '../../utils/dates';
 const MONTH_COUNT = 12;
 
 /** A local month, with bounds that an instant can be compared to without being parsed. */
-export interface MonthRange {
+interface MonthRange {
   month: string;
   startInstant: string;
   /** The start of the next month. */

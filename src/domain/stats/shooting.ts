@@ -1,7 +1,7 @@
 import type { Roll } from '../rolls/roll';
 import { findMonthOfInstant, getRecentMonths } from './monthWindow';
 
-export interface ShotCounts {
+interface ShotCounts {
   rollCount: number;
   sheetCount: number;
 }

@@ -29,7 +29,7 @@ export interface SpendingAxis {
   tickLabels: string[];
 }
 
-export interface BarSegment {
+interface BarSegment {
   monthIndex: number;
   category: SpendingCategory;
   startCents: number;

@@ -3,7 +3,7 @@ export const stats = {
   recovered: 'Recovered',
   inStock: 'In stock',
   emptyTitle: 'Nothing to count yet',
-  emptyMessage: 'Add film or gear, and this page shows what you spend, keep and shoot.',
+  emptyMessage: 'Add film or gear to see what you spend.',
   addFilm: 'Add film',
   recovery: {
     summary: '{{recovered}} back of {{cost}} paid',

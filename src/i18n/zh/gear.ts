@@ -37,7 +37,7 @@ export const gear: ChineseStrings<typeof english> = {
   duration: {
     years_other: '{{count}} 年',
     months_other: '{{count}} 个月',
-    yearsAndMonths: '{{years}} 年 {{months}} 个月',
+    yearsAndMonths: '{{years}}年{{months}}个月',
   },
   list: {
     cost: '购入成本',
@@ -49,7 +49,7 @@ export const gear: ChineseStrings<typeof english> = {
     moreLoadedBadge: '另有 {{rollCount}} 卷',
     soldBadge: '已售出 · 回血 {{rate}}',
     emptyTitle: '还没有器材',
-    emptyMessage: '添加相机和镜头，装了什么卷、花了多少钱一目了然。',
+    emptyMessage: '添加相机和镜头，装了什么卷一看便知。',
     emptyTypes: {
       camera: { title: '还没有相机', message: '添加一台相机，就可以装卷了。', action: '添加相机' },
       lens: {
@@ -64,7 +64,7 @@ export const gear: ChineseStrings<typeof english> = {
       },
     },
     noResultsTitle: '这里没有符合条件的器材',
-    noResultsMessage: '换个品牌、名称、卡口或序列号试试，或者清除筛选。',
+    noResultsMessage: '换个品牌、名称、卡口或序列号试试。',
     showMatches: '查看{{group}}中的 {{matchCount}} 件',
   },
   form: {

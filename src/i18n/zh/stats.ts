@@ -6,7 +6,7 @@ export const stats: ChineseStrings<typeof english> = {
   recovered: '已回血',
   inStock: '库存价值',
   emptyTitle: '还没有可统计的记录',
-  emptyMessage: '添加胶卷或器材，看看花了多少、存了多少、拍了多少。',
+  emptyMessage: '添加胶卷或器材，看看钱都花在哪儿。',
   addFilm: '添加胶卷',
   recovery: {
     summary: '购入 {{cost}}，售出 {{recovered}}',

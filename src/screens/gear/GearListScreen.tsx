@@ -24,8 +24,10 @@ export function GearListScreen({ navigation }: TabScreenProps<'Gear'>): ReactNod
   const figures = [
     { label: t('gear.statuses.owned'), value: String(ownedCount) },
     { label: t('gear.list.cost'), value: formatPrice(ownedCostCents) },
-    { label: t('gear.recoveryRate'), value: formatPercent(recoveryPercent) },
   ];
+  if (recoveryPercent !== null) {
+    figures.push({ label: t('gear.recoveryRate'), value: formatPercent(recoveryPercent) });
+  }
 
   return (
     <Screen
