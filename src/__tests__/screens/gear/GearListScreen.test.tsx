@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { buildGear, buildRollInCamera } from '../../../../test/builders';
+import { listTextsInListOrder } from '../../../../test/listTextsInListOrder';
 import {
   enterText,
   openTab,
@@ -25,7 +26,7 @@ const soldCanon = buildGear({
 const lens = buildGear({ type: 'lens', brand: 'Zeiss', name: 'Planar 50mm' });
 
 function getCameraNames(): string[] {
-  return screen.queryAllByText(/^(Nikon|Leica|Canon) /).map((element) => element.props.children);
+  return listTextsInListOrder(/^(Nikon|Leica|Canon) /);
 }
 
 describe('the gear list', () => {
@@ -43,9 +44,6 @@ describe('the gear list', () => {
   it('sorts by price', async () => {
     await pressButton('Sort');
     await pressByRole('menuitem', 'Highest price');
-    // FlashList reorders recycled cells by position only; another type remounts the list.
-    await pressByRole('radio', 'Lenses 1');
-    await pressByRole('radio', 'Cameras 3');
 
     expect(getCameraNames()).toEqual(['Leica M6', 'Nikon FM2', 'Canon AE-1']);
   });
