@@ -1,1 +1,51 @@
-export const split = {};
+export const split = {
+  title: 'Long-image split',
+  empty: {
+    title: 'Split a long image',
+    message: 'Cut a scan strip or a panorama into 2 to 6 images to post, at full resolution.',
+  },
+  tooShort: {
+    title: 'This image is too short',
+    message: 'Two pieces do not fit in {{width}} × {{height}}. Choose a taller or wider image.',
+  },
+  tooLarge: {
+    title: 'This image is too large',
+    message: '{{width}} × {{height}} is over the limit of 100 megapixels. Choose a smaller copy.',
+  },
+  unreadable: {
+    title: 'This image did not open',
+    message: 'It may be damaged, or in a format that this phone cannot read. Try a JPEG or PNG.',
+  },
+  chooseImage: 'Choose image',
+  chooseAnotherImage: 'Choose another image',
+  newImage: 'New image',
+  opening: 'Opening your image…',
+  pickFailed: 'Could not get that image from your photos. Please try again.',
+  preview: 'Preview of the cuts',
+  original: 'Original',
+  eachPiece: 'Each piece',
+  trimmedEnds: 'Trimmed',
+  size: '{{width}} × {{height}}',
+  trimSize: '{{startTrim}} + {{endTrim}}',
+  pieceCount: 'Pieces',
+  aspectRatio: 'Ratio',
+  fewerPiecesFit: 'Only {{fittingCount}} pieces fit in this image at {{ratio}}.',
+  noPiecesFit: 'This image is too short for two pieces at {{ratio}}. Choose the other ratio.',
+  tapToShare: 'Tap a piece to share it',
+  sharePiece: 'Share piece {{number}}',
+  shareSavedPiece: 'Share piece {{number}}, saved',
+  shareFailed: 'Could not share this piece. Please try again.',
+  savePieces: 'Save {{unsavedCount}} pieces',
+  saveRemaining: 'Save {{unsavedCount}} more',
+  saving: 'Saving…',
+  savingPiece: 'Saving piece {{number}} of {{pieceCount}}…',
+  stillSaving: 'One moment, your pieces are still being saved.',
+  savedBadge: 'Saved',
+  saved: '{{pieceCount}} pieces saved to your photos, in order.',
+  nothingSaved: 'No pieces were saved. Check your free space, then try again.',
+  partlySaved_one:
+    'Piece 1 was saved, but saving stopped at piece {{number}}. Check your free space.',
+  partlySaved_other:
+    'Pieces 1–{{count}} were saved, but saving stopped at piece {{number}}. Check your free space.',
+  accessDenied: 'Saving to your photos is not allowed. You can still share each piece.',
+};

@@ -1,4 +1,51 @@
 import type { ChineseStrings } from '../ChineseStrings';
 import type { split as english } from '../en/split';
 
-export const split: ChineseStrings<typeof english> = {};
+export const split: ChineseStrings<typeof english> = {
+  title: '长图切分',
+  empty: {
+    title: '切分一张长图',
+    message: '把扫描长条或全景照片按原分辨率切成 2 至 6 张，直接就能发。',
+  },
+  tooShort: {
+    title: '这张图片太短了',
+    message: '{{width}} × {{height}} 不够切成两张，请换一张更长或更宽的图片。',
+  },
+  tooLarge: {
+    title: '这张图片太大了',
+    message: '{{width}} × {{height}} 超过了 1 亿像素的上限，请缩小尺寸后再试一次。',
+  },
+  unreadable: {
+    title: '无法打开这张图片',
+    message: '文件可能已损坏，或手机不支持这种格式。请改用 JPEG 或 PNG。',
+  },
+  chooseImage: '选择图片',
+  chooseAnotherImage: '重新选择图片',
+  newImage: '换一张',
+  opening: '正在打开图片…',
+  pickFailed: '未能从相册读取这张图片，请重试。',
+  preview: '切分位置预览',
+  original: '原图',
+  eachPiece: '每张',
+  trimmedEnds: '两端裁去',
+  size: '{{width}} × {{height}}',
+  trimSize: '{{startTrim}} + {{endTrim}}',
+  pieceCount: '张数',
+  aspectRatio: '比例',
+  fewerPiecesFit: '按 {{ratio}} 切分，这张图片只够切 {{fittingCount}} 张。',
+  noPiecesFit: '按 {{ratio}} 切分不够两张，请换一种比例。',
+  tapToShare: '点按任意一张即可分享',
+  sharePiece: '分享第 {{number}} 张',
+  shareSavedPiece: '分享第 {{number}} 张，已保存',
+  shareFailed: '分享失败，请重试。',
+  savePieces: '保存 {{unsavedCount}} 张',
+  saveRemaining: '保存其余 {{unsavedCount}} 张',
+  saving: '正在保存…',
+  savingPiece: '正在保存第 {{number}} 张，共 {{pieceCount}} 张…',
+  stillSaving: '图片还在保存，请稍候。',
+  savedBadge: '已保存',
+  saved: '{{pieceCount}} 张图片已按顺序存入相册。',
+  nothingSaved: '一张也没有保存。请检查存储空间后重试。',
+  partlySaved_other: '前 {{count}} 张已保存，第 {{number}} 张起失败，请检查存储空间。',
+  accessDenied: '银盐柜没有存入相册的权限，你仍然可以点按图片逐张分享。',
+};

@@ -41,16 +41,22 @@ async function createSplitSource(
   const previewSize = reduceImageSize(size, PREVIEW_MAX_LONG_SIDE, PREVIEW_MAX_SHORT_SIDE);
   const previewUri = await image.writeResizedCopy(previewSize);
   const temporaryUris = [previewUri];
+  let isClosed = false;
   return {
     size,
     previewUri,
     defaultOptions,
     writePiece: async (rect) => {
       const uri = await image.writeCrop(rect);
+      if (isClosed) {
+        images.deleteImage(uri);
+        throw new Error(`Discarded ${uri}: the source was closed during the write`);
+      }
       temporaryUris.push(uri);
       return uri;
     },
     close: () => {
+      isClosed = true;
       image.releasePixels();
       temporaryUris.forEach((uri) => images.deleteImage(uri));
     },
