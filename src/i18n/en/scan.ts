@@ -1,1 +1,29 @@
-export const scan = {};
+export const scan = {
+  takePhoto: 'Take photo',
+  choosePhoto: 'Choose photo',
+  usePhotoInstead: 'You can also choose a photo that you already have.',
+  turnTorchOn: 'Turn the flashlight on',
+  turnTorchOff: 'Turn the flashlight off',
+  reading: 'Reading the text…',
+  expiry: {
+    title: 'Scan expiry date',
+    instruction: 'Move close to the date',
+    hint: 'It is usually on an end flap. Include the words beside it, such as “EXP” or “Process before”.',
+    found: 'Read the expiry as {{expiryMonth}}. Check it before you save.',
+    notFound: 'No expiry date found.',
+    enterManually: 'Enter it myself',
+  },
+  identify: {
+    title: 'Identify film',
+    instruction: 'Fit the box in the frame',
+    hint: 'Show the side with the name and the speed. The photo never leaves your phone.',
+    failed: 'Could not read that photo. Please try again.',
+    matchTitle: 'Tap your film to add it',
+    noMatchTitle: 'No match in the catalog',
+    noMatchMessage: 'Try a sharper photo of the name, or add this film as a custom stock.',
+    details: 'On the box',
+    expiry: 'Expires {{expiryMonth}}',
+    tryAgain: 'Try again',
+    customStock: 'Custom stock',
+  },
+};

@@ -1,0 +1,28 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { IdentificationSheet } from '../../components/scan/IdentificationSheet';
+import { ScanScreen } from '../../components/scan/ScanScreen';
+import { useFilmIdentification } from '../../hooks/scan/useFilmIdentification';
+import type { StackScreenProps } from '../../navigation/types';
+
+export function IdentifyFilmScreen({ navigation }: StackScreenProps<'IdentifyFilm'>): ReactNode {
+  const { scanner, identification, clearIdentification } = useFilmIdentification();
+  // A sheet is drawn above every screen. It reopens when the user returns to choose another film.
+  const isFocused = useIsFocused();
+
+  return (
+    <ScanScreen tool="identify" scanner={scanner}>
+      {identification && isFocused && (
+        <IdentificationSheet
+          identification={identification}
+          onChooseStock={(stockId) =>
+            navigation.navigate('AddRoll', { stockId, ...identification.details })
+          }
+          onCreateStock={() => navigation.navigate('CustomStockForm', identification.details)}
+          onDismiss={clearIdentification}
+        />
+      )}
+    </ScanScreen>
+  );
+}
