@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 type Element = ReturnType<typeof screen.getByText>;
 
-function findItemIndex(element: Element): number {
+function findItemIndex(element: Element | null): number {
+  if (!element) throw new Error('The element is not inside a list cell');
   return element.props.index ?? findItemIndex(element.parent);
 }
 

@@ -1,4 +1,5 @@
 import type { FileService, PickedFile, TextFile } from '../../src/services/files/FileService';
+import { downloadFile } from './downloadFile';
 
 function convertBrowserFile(file: File): PickedFile {
   return {
@@ -22,8 +23,7 @@ function pickFile(): Promise<PickedFile | null> {
 }
 
 async function downloadTextFile({ name, mimeType, text }: TextFile): Promise<void> {
-  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
-  Object.assign(document.createElement('a'), { href, download: name }).click();
+  downloadFile(URL.createObjectURL(new Blob([text], { type: mimeType })), name);
 }
 
 function rejectOperation(): Promise<never> {

@@ -8,6 +8,7 @@ import {
 import { Keyboard } from 'react-native';
 
 import { ChoiceDialog, type DialogContent } from '../components/common/ChoiceDialog';
+import { ModalBackground } from '../components/common/ModalBackground';
 import { useRequiredContext } from './useRequiredContext';
 
 /** Shows a dialog and resolves to the value of the chosen option, or to null on cancel. */
@@ -40,7 +41,7 @@ export function DialogProvider({ children }: PropsWithChildren): ReactNode {
 
   return (
     <DialogContext value={askChoice}>
-      {children}
+      <ModalBackground isCovered={dialog !== null}>{children}</ModalBackground>
       {dialog}
     </DialogContext>
   );

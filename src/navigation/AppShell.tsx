@@ -3,9 +3,11 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
-import { PaperProvider, Portal } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
 
 import { DialogProvider } from '../context/DialogContext';
+import { OverlayHost } from '../context/OverlayContext';
+import { useServices } from '../context/ServicesContext';
 import { SnackbarProvider } from '../context/SnackbarContext';
 import { useCalendarRefresh } from '../hooks/useCalendarRefresh';
 import { useAppSelector } from '../store/hooks';
@@ -15,8 +17,11 @@ import { ReminderLinkHandler } from './ReminderLinkHandler';
 import { RootStack } from './RootStack';
 
 function useSelectedTheme(): AppTheme {
+  const { setNativeThemeMode } = useServices();
   const systemScheme = useColorScheme();
   const themeMode = useAppSelector((state) => selectPreferences(state).themeMode);
+  useEffect(() => setNativeThemeMode(themeMode), [setNativeThemeMode, themeMode]);
+
   const scheme = themeMode === 'system' ? systemScheme : themeMode;
   return scheme === 'dark' ? darkTheme : lightTheme;
 }
@@ -51,10 +56,9 @@ export function AppShell(): ReactNode {
       <NavigationContainer theme={navigationTheme} onReady={() => setIsNavigationReady(true)}>
         <DialogProvider>
           <SnackbarProvider>
-            {/* Sheets render in this host, so that they can use the providers above it. */}
-            <Portal.Host>
+            <OverlayHost>
               <RootStack />
-            </Portal.Host>
+            </OverlayHost>
           </SnackbarProvider>
         </DialogProvider>
         {isNavigationReady && <ReminderLinkHandler />}

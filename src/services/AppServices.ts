@@ -1,4 +1,5 @@
 import type { SqlConnection } from '../database/SqlConnection';
+import type { Preferences } from '../domain/settings/preferences';
 import type { DeviceLocale } from '../domain/settings/settings';
 import type { CameraService } from './camera/CameraService';
 import type { FileService } from './files/FileService';
@@ -23,6 +24,8 @@ export interface AppServices {
   createId: () => string;
   getDeviceLocale: () => DeviceLocale;
   playHaptic: (effect: HapticEffect) => void;
+  /** Applies to the keyboard, the pickers and the share sheet. */
+  setNativeThemeMode: (themeMode: Preferences['themeMode']) => void;
   openSystemSettings: () => Promise<void>;
   readClipboardText: () => Promise<string>;
   camera: CameraService;

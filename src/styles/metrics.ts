@@ -12,5 +12,6 @@ export const FAB_CLEARANCE = 96;
 /** Upper bound of system text scaling in controls that share one row. */
 export const COMPACT_FONT_SCALE = 1.3;
 
-/** Below this window height, secondary content shrinks or hides. */
+/** Below this window height or width, secondary content shrinks or hides. */
 export const SHORT_SCREEN_HEIGHT = 700;
+export const NARROW_SCREEN_WIDTH = 360;

@@ -8,11 +8,11 @@ import {
 } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { COMPACT_FONT_SCALE } from '../../styles/metrics';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { COMPACT_FONT_SCALE, NARROW_SCREEN_WIDTH } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { SecondaryText } from '../common/SecondaryText';
 
-const NARROW_SCREEN_WIDTH = 360;
 const MAX_CHARACTERS_AT_FULL_SIZE = 7;
 const REDUCED_SCALE = 0.62;
 
@@ -33,8 +33,10 @@ export function ReadoutFigure({ label, value, color, style }: ReadoutFigureProps
   const isShortNumber = /\d/.test(text) && text.length <= MAX_CHARACTERS_AT_FULL_SIZE;
   const scale = isShortNumber ? 1 : REDUCED_SCALE;
 
+  useAnnouncement(value && `${label}: ${value}`);
+
   return (
-    <View accessible aria-label={`${label}: ${text}`} aria-live="polite" style={style}>
+    <View accessible aria-label={`${label}: ${text}`} style={style}>
       <SecondaryText
         variant="labelSmall"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}

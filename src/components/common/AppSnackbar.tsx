@@ -1,9 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, Text } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 
@@ -36,10 +37,11 @@ export function AppSnackbar({
   const durationMs = actions.length > 0 ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(onDismiss, durationMs);
     return () => clearTimeout(timer);
-  }, [durationMs, message, onDismiss]);
+  }, [durationMs, onDismiss]);
+
+  useAnnouncement(message);
 
   return (
     <Animated.View

@@ -1,11 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { IconButton, Portal, Text } from 'react-native-paper';
-import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
+import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useModalOverlay } from '../../context/OverlayContext';
 import { MIN_TOUCH_SIZE, radius, SCREEN_MARGIN, spacing } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 
@@ -31,25 +33,34 @@ export function BottomSheet({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  // A tapped reminder or a snackbar action can open another screen.
+  const isVisible = useIsFocused();
+  useModalOverlay(isVisible);
 
   useEffect(() => Keyboard.dismiss(), []);
 
   useEffect(() => {
+    if (!isVisible) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onDismiss();
       return true;
     });
     return () => subscription.remove();
-  }, [onDismiss]);
+  }, [isVisible, onDismiss]);
 
+  if (!isVisible) return null;
   return (
     <Portal>
-      <View aria-modal onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
+      <View onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
         <Animated.View
           entering={FadeIn.duration(ENTER_DURATION_MS)}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
         />
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.fill}
+        >
           <Pressable
             aria-hidden
             onPress={onDismiss}
@@ -57,7 +68,8 @@ export function BottomSheet({
           />
           <Animated.View
             testID="sheet"
-            entering={SlideInDown.duration(ENTER_DURATION_MS)}
+            // SlideInDown fixes its target position, which moves while the keyboard closes.
+            entering={FadeInDown.duration(ENTER_DURATION_MS)}
             style={[
               styles.sheet,
               { backgroundColor: colors.surface, paddingBottom: insets.bottom },

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog, Text } from 'react-native-paper';
 
 import { radius, spacing } from '../../styles/metrics';
 import { AppButton } from './AppButton';
 import { SecondaryText } from './SecondaryText';
+
+const MAX_HEIGHT_RATIO = 0.8;
 
 export interface DialogContent<Value> {
   title: string;
@@ -22,9 +24,11 @@ interface ChoiceDialogProps<Value> {
 export function ChoiceDialog<Value>({ content, onChoose }: ChoiceDialogProps<Value>): ReactNode {
   const { t } = useTranslation();
   const { title, message, choices, cancelLabel = t('common.cancel') } = content;
+  // On iOS, Paper's Surface resolves a percentage against its own height.
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
 
   return (
-    <Dialog visible onDismiss={() => onChoose(null)} style={styles.dialog}>
+    <Dialog visible onDismiss={() => onChoose(null)} style={[styles.dialog, { maxHeight }]}>
       <ScrollView testID="dialog" style={styles.scrollView} contentContainerStyle={styles.content}>
         <Text role="heading" variant="headlineSmall">
           {title}
@@ -48,7 +52,7 @@ export function ChoiceDialog<Value>({ content, onChoose }: ChoiceDialogProps<Val
 }
 
 const styles = StyleSheet.create({
-  dialog: { borderRadius: radius.sheet, maxHeight: '90%' },
+  dialog: { borderRadius: radius.sheet },
   // Dialog gives its first child a top margin.
   scrollView: { marginTop: 0, flexGrow: 0 },
   content: { padding: spacing.xl, paddingBottom: spacing.md, gap: spacing.md },

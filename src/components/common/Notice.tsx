@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Text } from 'react-native-paper';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { getToneColors, type Tone } from '../../styles/tones';
@@ -24,8 +25,11 @@ interface NoticeProps {
 /** A tinted banner. */
 export function Notice({ message, tone = 'primary', action }: NoticeProps): ReactNode {
   const { background, text } = getToneColors(useAppTheme().colors, tone);
+  // Information is read in its turn; a result or a problem is announced.
+  useAnnouncement(tone === 'primary' || tone === 'neutral' ? null : message);
+
   return (
-    <View aria-live="polite" style={[styles.notice, { backgroundColor: background }]}>
+    <View style={[styles.notice, { backgroundColor: background }]}>
       <View style={styles.row}>
         <DecorativeIcon name={ICON_BY_TONE[tone]} size={18} color={text} />
         <Text variant="bodySmall" style={[styles.message, { color: text }]}>

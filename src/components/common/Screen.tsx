@@ -1,7 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSnackbarOffset } from '../../context/SnackbarContext';
@@ -41,7 +45,10 @@ export function Screen({ header, footer, isScrollable = false, children }: Scree
           {children}
         </KeyboardAwareScrollView>
       ) : (
-        <View style={styles.fill}>{children}</View>
+        // A screen with a footer has no search field; a keyboard there belongs to a sheet.
+        <KeyboardAvoidingView enabled={!footer} behavior="padding" style={styles.fill}>
+          {children}
+        </KeyboardAvoidingView>
       )}
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset }}>

@@ -1,8 +1,9 @@
 import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Divider, IconButton, Menu } from 'react-native-paper';
 
+import { useModalOverlay } from '../../context/OverlayContext';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { DecorativeIcon } from './DecorativeIcon';
@@ -25,6 +26,7 @@ export function ToolbarMenu({ icon, label, sections }: ToolbarMenuProps): ReactN
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const [isOpen, setIsOpen] = useState(false);
+  useModalOverlay(isOpen);
 
   const button = (
     <IconButton
@@ -33,7 +35,10 @@ export function ToolbarMenu({ icon, label, sections }: ToolbarMenuProps): ReactN
       size={22}
       iconColor={colors.onSurface}
       accessibilityLabel={label}
-      onPress={() => setIsOpen(true)}
+      onPress={() => {
+        Keyboard.dismiss();
+        setIsOpen(true);
+      }}
       style={[styles.button, { borderColor: colors.outlineVariant }]}
     />
   );
@@ -47,6 +52,8 @@ export function ToolbarMenu({ icon, label, sections }: ToolbarMenuProps): ReactN
       onDismiss={() => setIsOpen(false)}
       anchor={button}
       anchorPosition="bottom"
+      // Edge to edge, the measured anchor position includes the status bar already.
+      statusBarHeight={0}
       overlayAccessibilityLabel={t('common.close')}
       contentStyle={styles.menu}
     >

@@ -3,11 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { getShortStockName, type Stock } from '../../domain/stocks/stock';
-import { COMPACT_FONT_SCALE, spacing } from '../../styles/metrics';
+import { COMPACT_FONT_SCALE, NARROW_SCREEN_WIDTH, spacing } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { CountedCover } from './CountedCover';
-
-const NARROW_SCREEN_WIDTH = 360;
 
 interface StockHeaderProps {
   stock: Stock;

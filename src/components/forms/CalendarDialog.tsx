@@ -1,6 +1,7 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { DatePickerModal, en, registerTranslation, zh } from 'react-native-paper-dates';
 
 import { useAppSelector } from '../../store/hooks';
@@ -34,6 +35,8 @@ export function CalendarDialog({
   // The modal resets its selection whenever it receives a new Date object.
   const initialDate = useMemo(() => parseISO(date ?? maxDate), [date, maxDate]);
   const endDate = endOfDay(parseISO(maxDate));
+
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <DatePickerModal

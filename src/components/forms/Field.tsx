@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { SecondaryText } from '../common/SecondaryText';
@@ -26,6 +27,9 @@ interface FieldProps extends PropsWithChildren, Omit<FormFieldProps, 'name'> {
 export function Field({ label, hint, errorKey, accessory, children }: FieldProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const errorText = errorKey ? t(errorKey as ParseKeys) : null;
+  useAnnouncement(errorText && `${label}: ${errorText}`);
+
   return (
     <View style={styles.field}>
       <SecondaryText variant="labelSmall" style={styles.label}>
@@ -34,7 +38,7 @@ export function Field({ label, hint, errorKey, accessory, children }: FieldProps
       {children}
       {errorKey ? (
         <Text role="alert" variant="bodySmall" style={{ color: colors.error }}>
-          {t(errorKey as ParseKeys)}
+          {errorText}
         </Text>
       ) : null}
       {hint && !errorKey ? <SecondaryText>{hint}</SecondaryText> : null}

@@ -86,6 +86,6 @@ const styles = StyleSheet.create({
     paddingLeft: 14,
   },
   contentWithIcon: { paddingRight: spacing.md },
-  text: { flex: 1, lineHeight: 20 },
+  text: { flex: 1, fontSize: 15, lineHeight: 20 },
   action: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, margin: 0 },
 });

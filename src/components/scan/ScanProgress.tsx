@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radius, spacing } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 
@@ -10,9 +11,11 @@ import { useAppTheme } from '../../styles/theme';
 export function ScanProgress(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  useAnnouncement(t('scan.reading'));
+
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay, { backgroundColor: colors.backdrop }]}>
-      <View aria-live="polite" style={[styles.panel, { backgroundColor: colors.raisedSurface }]}>
+      <View style={[styles.panel, { backgroundColor: colors.raisedSurface }]}>
         <ActivityIndicator size="large" color={colors.accent} />
         <Text variant="titleSmall">{t('scan.reading')}</Text>
       </View>

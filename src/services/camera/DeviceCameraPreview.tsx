@@ -4,13 +4,15 @@ import { StyleSheet } from 'react-native';
 
 import { normalizeExif } from '../../domain/camera/captureExif';
 import { computeRotationDegrees, UPRIGHT_GRAVITY } from '../../domain/camera/captureGeometry';
+import { createDeviceImageService } from '../images/createDeviceImageService';
+import { replaceWithReducedCopy } from '../images/replaceWithReducedCopy';
 import { createDeviceSensorService } from '../sensors/createDeviceSensorService';
 import type { CameraPreviewProps, CapturedPhoto } from './CameraService';
-import { replaceWithReducedCopy } from './captureFiles';
 
 /** In pixels; enough for text recognition. */
 const MAX_CAPTURE_SIDE = 2000;
 
+const images = createDeviceImageService();
 const sensors = createDeviceSensorService();
 
 export function DeviceCameraPreview({
@@ -38,7 +40,11 @@ export function DeviceCameraPreview({
       // Android then writes the camera's JPEG without decoding it at full size.
       skipProcessing: true,
     });
-    const { uri, width, height } = await replaceWithReducedCopy(picture.uri, MAX_CAPTURE_SIDE);
+    const { uri, width, height } = await replaceWithReducedCopy(
+      images,
+      picture.uri,
+      MAX_CAPTURE_SIDE,
+    );
     const rotationDegrees = computeRotationDegrees({ width, height }, gravity);
     return { uri, width, height, rotationDegrees, exif: normalizeExif(picture.exif) };
   }

@@ -1,6 +1,7 @@
 export interface PickedFile {
   name: string;
   sizeBytes: number;
+  /** Works once: the phone deletes its copy of the file after reading it. */
   readBytes: () => Promise<Uint8Array>;
 }
 

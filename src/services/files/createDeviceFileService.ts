@@ -5,8 +5,8 @@ import { shareAsync } from 'expo-sharing';
 import type { FileService, PickedFile, TextFile } from './FileService';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
-/** The cache subdirectory into which expo-document-picker copies, on both platforms. */
-const PICKER_DIRECTORY_NAME = 'DocumentPicker';
+/** The cache subdirectories into which the Expo libraries write, on both platforms. */
+const LIBRARY_DIRECTORY_NAMES = ['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
 const TEMPORARY_FILE_LIFETIME_MS = 10 * 60_000;
 /** The directory picker rejects on cancel: the code of Android, then that of iOS. */
 const CANCELLATION_CODES: unknown[] = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
@@ -89,7 +89,8 @@ async function saveTextFile({ name, mimeType, text }: TextFile): Promise<boolean
 
 /** Also deletes the temporary files that an earlier process left in the cache. */
 export function createDeviceFileService(): FileService {
-  deleteIfPossible(new Directory(Paths.cache, EXPORT_DIRECTORY_NAME));
-  deleteIfPossible(new Directory(Paths.cache, PICKER_DIRECTORY_NAME));
+  for (const directoryName of [EXPORT_DIRECTORY_NAME, ...LIBRARY_DIRECTORY_NAMES]) {
+    deleteIfPossible(new Directory(Paths.cache, directoryName));
+  }
   return { pickFile, shareTextFile, saveTextFile };
 }
