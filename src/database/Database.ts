@@ -24,6 +24,17 @@ export class Database {
     return transaction;
   }
 
+  /**
+   * Empties the write-ahead log, whose old pages `secure_delete` does not overwrite. A failure is
+   * ignored: it loses no data, and the next call repeats the work.
+   */
+  async truncateLog(): Promise<void> {
+    this.queueTail = this.queueTail
+      .then(() => this.connection.executeScript('PRAGMA wal_checkpoint(TRUNCATE)'))
+      .catch(() => undefined);
+    await this.queueTail;
+  }
+
   private async runAtomically<Result>(
     task: (connection: SqlConnection) => Promise<Result>,
   ): Promise<Result> {

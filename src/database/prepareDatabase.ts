@@ -20,7 +20,10 @@ export async function prepareDatabase(
     throw new NewerDatabaseError(storedVersion, migrations.length);
   }
 
-  await connection.executeScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+  // `secure_delete` overwrites deleted content with zeros.
+  await connection.executeScript(
+    'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON',
+  );
   const database = new Database(connection);
   for (let version = storedVersion + 1; version <= migrations.length; version++) {
     await database.runTransaction((transaction) =>

@@ -9,13 +9,18 @@ export type ChangePlanner = (
   context: ChangeContext & { connection: SqlConnection },
 ) => ChangeSet | Promise<ChangeSet>;
 
+function hasDeletions(changes: ChangeSet): boolean {
+  const idLists = [changes.deletedRollIds, changes.deletedGearIds, changes.deletedCustomStockIds];
+  return changes.clearsRecords === true || idLists.some((ids = []) => ids.length > 0);
+}
+
 /**
  * The only way to change the collection. `planChanges` runs inside the transaction, so it sees the
  * result of every earlier change. The store is updated only after the commit.
  */
 export function commitChanges(planChanges: ChangePlanner): AppThunk<ChangeSet> {
-  return (dispatch, getState, { database, services }) =>
-    database.runTransaction(
+  return async (dispatch, getState, { database, services }) => {
+    const committedChanges = await database.runTransaction(
       async (connection) => {
         const context = { now: services.getNow(), createId: services.createId, connection };
         const changes = await planChanges(getState().collection, context);
@@ -24,4 +29,7 @@ export function commitChanges(planChanges: ChangePlanner): AppThunk<ChangeSet> {
       },
       (changes) => dispatch(changesCommitted(changes)),
     );
+    if (hasDeletions(committedChanges)) await database.truncateLog();
+    return committedChanges;
+  };
 }

@@ -125,10 +125,10 @@ describe('backup', () => {
       const settings = buildSettings({ currency: backup.settings.currency });
       const records = generateCollection({ rollCount: 30, now: NOW, settings });
       const reference = await openCollection(records);
-      const recordStatement = jest.fn(() => false);
+      const recordStatement = jest.fn((_sql: string) => false);
       reference.services.database.shouldFail = recordStatement;
       await reference.store.dispatch(importBackup(backup, mode));
-      const statementCount = recordStatement.mock.calls.length;
+      const statementCount = recordStatement.mock.calls.flat().lastIndexOf('COMMIT') + 1;
       expect(statementCount).toBeGreaterThan(5);
 
       const { store, services, readSnapshot } = await openCollection(records);
