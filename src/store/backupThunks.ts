@@ -24,5 +24,8 @@ export function createBackupFile(): AppThunk<TextFile> {
 }
 
 export function importBackup(backup: Backup, mode: ImportMode): AppThunk<ChangeSet> {
-  return commitChanges((collection) => planImport(collection, backup, mode));
+  return commitChanges(async (collection, { connection }) => {
+    const localFrames = mode === 'merge' ? await frameRepository.getAll(connection) : [];
+    return planImport(collection, backup, mode, localFrames);
+  });
 }

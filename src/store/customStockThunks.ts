@@ -1,4 +1,5 @@
 import { getRecord, type ChangeSet } from '../domain/collection';
+import { getUpdateInstant } from '../domain/getUpdateInstant';
 import { RuleError } from '../domain/RuleError';
 import type { CustomStockFields } from '../domain/stocks/customStock';
 import { commitChanges } from './commitChanges';
@@ -19,11 +20,11 @@ export function addCustomStock(fields: CustomStockFields): AppThunk<string> {
 }
 
 export function editCustomStock(stockId: string, fields: CustomStockFields): AppThunk<ChangeSet> {
-  return commitChanges(({ customStocks }, { now }) => ({
-    savedCustomStocks: [
-      { ...getRecord(customStocks, stockId), ...fields, updatedAt: now.toISOString() },
-    ],
-  }));
+  return commitChanges(({ customStocks }, { now }) => {
+    const stock = getRecord(customStocks, stockId);
+    const updatedAt = getUpdateInstant(stock, now);
+    return { savedCustomStocks: [{ ...stock, ...fields, updatedAt }] };
+  });
 }
 
 export function deleteCustomStock(stockId: string): AppThunk<ChangeSet> {

@@ -1,7 +1,8 @@
 import { frameRepository } from '../database/repositories/frameRepository';
-import { getRecord } from '../domain/collection';
+import { getRecord, type Collection } from '../domain/collection';
 import type { Frame, FrameEdit, FrameExposure } from '../domain/frames/frame';
-import { appendFrame, removeFrame } from '../domain/frames/frameLog';
+import { appendFrame, applyFrameEdit, removeFrame } from '../domain/frames/frameLog';
+import { getUpdateInstant } from '../domain/getUpdateInstant';
 import type { Roll } from '../domain/rolls/roll';
 import { commitChanges } from './commitChanges';
 import type { AppThunk } from './types';
@@ -14,16 +15,16 @@ export function fetchFrames(rollId: string): AppThunk<Frame[]> {
 /** Replaces the frames of a roll, updates its `updatedAt`, and resolves to the new frames. */
 function updateFrames(
   rollId: string,
-  computeFrames: (frames: Frame[], roll: Roll, now: Date) => Frame[],
+  computeFrames: (frames: Frame[], roll: Roll, now: Date, collection: Collection) => Frame[],
 ): AppThunk<readonly Frame[]> {
   return async (dispatch) => {
     const { frameLogs = [] } = await dispatch(
-      commitChanges(async ({ rolls }, { now, connection }) => {
-        const roll = getRecord(rolls, rollId);
+      commitChanges(async (collection, { now, connection }) => {
+        const roll = getRecord(collection.rolls, rollId);
         const frames = await frameRepository.getByRoll(connection, rollId);
         return {
-          savedRolls: [{ ...roll, updatedAt: now.toISOString() }],
-          frameLogs: [{ rollId, frames: computeFrames(frames, roll, now) }],
+          savedRolls: [{ ...roll, updatedAt: getUpdateInstant(roll, now) }],
+          frameLogs: [{ rollId, frames: computeFrames(frames, roll, now, collection) }],
         };
       }),
     );
@@ -40,8 +41,8 @@ export function editFrame(
   frameNumber: number,
   edit: FrameEdit,
 ): AppThunk<readonly Frame[]> {
-  return updateFrames(rollId, (frames) =>
-    frames.map((frame) => (frame.frameNumber === frameNumber ? { ...frame, ...edit } : frame)),
+  return updateFrames(rollId, (frames, _roll, _now, { gear }) =>
+    applyFrameEdit(frames, frameNumber, edit, gear),
   );
 }
 

@@ -1,12 +1,8 @@
-import {
-  filterByIds,
-  getOptionalRecord,
-  getRecord,
-  type ChangeSet,
-  type Collection,
-} from '../domain/collection';
+import { filterByIds, getRecord, type ChangeSet, type Collection } from '../domain/collection';
+import { getUpdateInstant } from '../domain/getUpdateInstant';
 import { applyRollEdit } from '../domain/rolls/applyRollEdit';
 import { createRolls } from '../domain/rolls/createRolls';
+import { getLens } from '../domain/rolls/getLens';
 import type { Roll } from '../domain/rolls/roll';
 import type { Development, LoadRequest, RollEdit, RollPurchase } from '../domain/rolls/rollForms';
 import type { RollStep } from '../domain/rolls/stageFields';
@@ -52,7 +48,7 @@ export function setStorageNotes(notesByRollId: ReadonlyMap<string, string>): App
   return updateRolls([...notesByRollId.keys()], (roll, now) => ({
     ...roll,
     note: notesByRollId.get(roll.id) ?? roll.note,
-    updatedAt: now.toISOString(),
+    updatedAt: getUpdateInstant(roll, now),
   }));
 }
 
@@ -63,7 +59,7 @@ export function deleteRolls(rollIds: readonly string[]): AppThunk<ChangeSet> {
 export function loadRoll(rollId: string, request: LoadRequest): AppThunk<ChangeSet> {
   return updateRolls([rollId], (roll, now, { gear }) => {
     const camera = getRecord(gear, request.cameraId);
-    const lens = getOptionalRecord(gear, request.lensId);
+    const lens = getLens(gear, request.lensId);
     return markLoaded(roll, { ...request, camera, lens }, now);
   });
 }

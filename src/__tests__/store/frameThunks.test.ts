@@ -1,7 +1,7 @@
 import { buildFrames, buildGear, buildRollInCamera, NOW } from '../../../test/builders';
 import { createTestStore } from '../../../test/createTestStore';
 import type { Frame } from '../../domain/frames/frame';
-import { deleteFrame, logFrame } from '../../store/frameThunks';
+import { deleteFrame, editFrame, logFrame } from '../../store/frameThunks';
 import { deleteRolls, finishRoll } from '../../store/rollThunks';
 import { selectRolls } from '../../store/selectors';
 
@@ -53,6 +53,19 @@ describe('frame thunks', () => {
     await store.dispatch(finishRoll(roll.id));
 
     await expect(store.dispatch(logFrame(roll.id))).rejects.toMatchObject({ code: 'stageChanged' });
+  });
+
+  it.each([
+    ['of a deleted frame', 2, null],
+    ['with a deleted lens', 1, 'deleted-lens'],
+    ['with an item that is not a lens', 1, camera.id],
+  ])('refuses an edit %s', async (_description, frameNumber, lensId) => {
+    const { store } = await createStoreWithFrames(buildFrames(roll, 1));
+    const edit = { fNumber: 8, exposureSeconds: null, lensId, note: 'Harbor' };
+
+    await expect(store.dispatch(editFrame(roll.id, frameNumber, edit))).rejects.toMatchObject({
+      code: 'recordMissing',
+    });
   });
 
   it('renumbers the frames after a deleted one', async () => {

@@ -1,4 +1,11 @@
-import { buildCustomStock, buildFrames, buildPurchase, buildRoll } from '../../../test/builders';
+import {
+  buildCustomStock,
+  buildFrames,
+  buildGear,
+  buildPurchase,
+  buildRoll,
+  TODAY,
+} from '../../../test/builders';
 import { createTestStore } from '../../../test/createTestStore';
 import { MAX_ROLL_COUNT } from '../../domain/limits';
 import type { Roll } from '../../domain/rolls/roll';
@@ -8,7 +15,7 @@ import {
   type RollEdit,
 } from '../../domain/rolls/rollForms';
 import { deleteCustomStock } from '../../store/customStockThunks';
-import { addRolls, developRolls, editRolls } from '../../store/rollThunks';
+import { addRolls, developRolls, editRolls, loadRoll } from '../../store/rollThunks';
 import { selectRolls } from '../../store/selectors';
 
 function editRoll(roll: Roll, changes: Partial<RollEdit>) {
@@ -32,6 +39,16 @@ describe('roll thunks', () => {
 
     await expect(
       store.dispatch(addRolls(buildPurchase({ stockId: 'unknown' }))),
+    ).rejects.toMatchObject({ code: 'recordMissing' });
+  });
+
+  it('refuses a load with an item that is not a lens', async () => {
+    const [camera, roll] = [buildGear(), buildRoll()];
+    const { store } = await createTestStore({ gear: [camera], rolls: [roll] });
+    const request = { cameraId: camera.id, exposures: 36, exposureIndex: null, date: TODAY };
+
+    await expect(
+      store.dispatch(loadRoll(roll.id, { ...request, lensId: camera.id })),
     ).rejects.toMatchObject({ code: 'recordMissing' });
   });
 

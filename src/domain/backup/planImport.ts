@@ -1,12 +1,14 @@
 import { groupBy, indexById } from '../../utils/collections';
 import { applyChangeSet } from '../applyChangeSet';
 import type { ChangeSet, Collection } from '../collection';
+import type { Frame } from '../frames/frame';
 import { getGearName } from '../gear/gear';
 import { MAX_ROLL_COUNT } from '../limits';
 import { catalogStocks, convertCustomStock, getStock } from '../stocks/stock';
 import { findUnavailableCamera } from './assertConsistency';
 import { hasRecords, type Backup, type BackupRoll } from './backup';
 import { BackupError } from './BackupError';
+import { repairGearLinks } from './repairGearLinks';
 
 export type ImportMode = 'merge' | 'replace';
 
@@ -68,7 +70,11 @@ function assertMergedCollection({ rolls, gear, customStocks }: Collection): void
   }
 }
 
-function planMerge(collection: Collection, backup: Backup): ChangeSet {
+function planMerge(
+  collection: Collection,
+  backup: Backup,
+  localFrames: readonly Frame[],
+): ChangeSet {
   const backupCurrency = backup.settings.currency;
   const localCurrency = collection.settings.currency;
   if (backupCurrency !== localCurrency) {
@@ -80,13 +86,22 @@ function planMerge(collection: Collection, backup: Backup): ChangeSet {
     savedGear: filterNewerRecords(backup.gear, collection.gear),
     ...planRolls(filterNewerRecords(backup.rolls, collection.rolls), backup, collection),
   };
-  assertMergedCollection(applyChangeSet(collection, changes));
-  return changes;
+  const mergedCollection = applyChangeSet(collection, changes);
+  assertMergedCollection(mergedCollection);
+  return repairGearLinks(changes, mergedCollection, localFrames);
 }
 
-/** An empty collection is always replaced. Throws a `BackupError` when a merge is refused. */
-export function planImport(collection: Collection, backup: Backup, mode: ImportMode): ChangeSet {
+/**
+ * An empty collection is always replaced. Throws a `BackupError` when a merge is refused. Only a
+ * merge that is written needs `localFrames`; a preview counts no frames.
+ */
+export function planImport(
+  collection: Collection,
+  backup: Backup,
+  mode: ImportMode,
+  localFrames: readonly Frame[] = [],
+): ChangeSet {
   return mode === 'merge' && hasRecords(collection)
-    ? planMerge(collection, backup)
+    ? planMerge(collection, backup, localFrames)
     : planReplace(collection, backup);
 }

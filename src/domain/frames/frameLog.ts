@@ -1,6 +1,8 @@
+import type { Gear } from '../gear/gear';
+import { getLens } from '../rolls/getLens';
 import type { Roll } from '../rolls/roll';
 import { RuleError } from '../RuleError';
-import type { Frame, FrameExposure } from './frame';
+import type { Frame, FrameEdit, FrameExposure } from './frame';
 
 export function canLogFrame(roll: Roll, frameCount: number): boolean {
   return roll.stage === 'loaded' && frameCount < (roll.exposures ?? 0);
@@ -32,6 +34,20 @@ export function appendFrame(
     note: '',
   };
   return [...frames, nextFrame];
+}
+
+export function applyFrameEdit(
+  frames: readonly Frame[],
+  frameNumber: number,
+  edit: FrameEdit,
+  gear: readonly Gear[],
+): Frame[] {
+  const editedFrame = frames.find((frame) => frame.frameNumber === frameNumber);
+  if (!editedFrame) throw new RuleError('recordMissing', `No frame has frameNumber ${frameNumber}`);
+
+  const isLensUnchanged = edit.lensId === editedFrame.lensId;
+  const lensId = isLensUnchanged ? edit.lensId : (getLens(gear, edit.lensId)?.id ?? null);
+  return frames.map((frame) => (frame === editedFrame ? { ...frame, ...edit, lensId } : frame));
 }
 
 /** Removes frame `frameNumber` and renumbers the later frames. */

@@ -1,6 +1,8 @@
-import { getOptionalRecord, type Collection } from '../collection';
+import type { Collection } from '../collection';
+import { getUpdateInstant } from '../getUpdateInstant';
 import { RuleError } from '../RuleError';
 import { getStockSource } from '../stocks/stock';
+import { getLens } from './getLens';
 import type { Roll } from './roll';
 import type { RollEdit } from './rollForms';
 import { getLensFields } from './stageTransitions';
@@ -17,8 +19,7 @@ function getShootingFields(roll: Roll, edit: RollEdit, collection: Collection): 
     exposures: edit.exposures,
     exposureIndex: edit.exposureIndex,
     // An unchanged null `lensId` keeps the name of a deleted lens.
-    ...(edit.lensId !== roll.lensId &&
-      getLensFields(getOptionalRecord(collection.gear, edit.lensId))),
+    ...(edit.lensId !== roll.lensId && getLensFields(getLens(collection.gear, edit.lensId))),
   };
 }
 
@@ -38,6 +39,6 @@ export function applyRollEdit(roll: Roll, edit: RollEdit, collection: Collection
     ...(expiry !== roll.expiry && { notifId: null, reminderAt: null }),
     ...(roll.stage !== 'in_stock' && getShootingFields(roll, edit, collection)),
     ...(roll.stage === 'developed' && { lab, devCostCents, devNote }),
-    updatedAt: now.toISOString(),
+    updatedAt: getUpdateInstant(roll, now),
   };
 }

@@ -1,5 +1,6 @@
 import { getCalendarDate } from '../../utils/dates';
 import { getGearName, isOwnedCamera, type Gear } from '../gear/gear';
+import { getUpdateInstant } from '../getUpdateInstant';
 import { RuleError } from '../RuleError';
 import type { Roll, RollStage } from './roll';
 import type { Development } from './rollForms';
@@ -51,7 +52,7 @@ export function markLoaded(roll: Roll, loading: Loading, now: Date): Roll {
     exposures: loading.exposures,
     exposureIndex: loading.exposureIndex,
     loadedAt: computeStepInstant(roll, 'loaded', loading.date, now),
-    updatedAt: now.toISOString(),
+    updatedAt: getUpdateInstant(roll, now),
   };
 }
 
@@ -61,7 +62,7 @@ export function markFinished(roll: Roll, now: Date): Roll {
     ...roll,
     stage: 'finished',
     finishedAt: computeStepInstant(roll, 'finished', getCalendarDate(now), now),
-    updatedAt: now.toISOString(),
+    updatedAt: getUpdateInstant(roll, now),
   };
 }
 
@@ -73,13 +74,13 @@ export function markDeveloped(roll: Roll, development: Development, now: Date): 
     ...labFields,
     stage: 'developed',
     developedAt: computeStepInstant(roll, 'developed', date, now),
-    updatedAt: now.toISOString(),
+    updatedAt: getUpdateInstant(roll, now),
   };
 }
 
 export function changeCamera(roll: Roll, camera: Gear, now: Date): Roll {
   assertStage(roll, 'loaded');
-  return { ...roll, ...getCameraFields(camera), updatedAt: now.toISOString() };
+  return { ...roll, ...getCameraFields(camera), updatedAt: getUpdateInstant(roll, now) };
 }
 
 /** Reverts `step`, the roll's current stage. A finished roll returns to `camera`. */
@@ -90,7 +91,7 @@ export function revertStep(roll: Roll, step: RollStep, now: Date, camera?: Gear)
     ...CLEARED_FIELDS_BY_STEP[step],
     ...(step === 'finished' && getCameraFields(camera)),
     stage: PREVIOUS_STAGE[step],
-    updatedAt: now.toISOString(),
+    updatedAt: getUpdateInstant(roll, now),
   };
 }
 
@@ -101,6 +102,6 @@ export function changeStepDate(roll: Roll, step: RollStep, calendarDate: string,
   return {
     ...roll,
     [INSTANT_FIELD_BY_STEP[step]]: computeStepInstant(roll, step, calendarDate, now),
-    updatedAt: now.toISOString(),
+    updatedAt: getUpdateInstant(roll, now),
   };
 }
