@@ -18,6 +18,8 @@ export class ReminderSchedule {
   private readonly scheduler: NotificationScheduler;
   /** By notification id. An empty key means that the content is unknown. */
   private contentKeys = new Map<string, string>();
+  /** By notification id, for the notifications that this instance scheduled. */
+  private readonly triggerInstants = new Map<string, string>();
   private isStale = true;
   /** By notification id. Translating 60 texts on each return to the foreground would drop frames. */
   private readonly texts = new Map<
@@ -62,6 +64,7 @@ export class ReminderSchedule {
   private async cancelNotification(id: string): Promise<void> {
     await this.scheduler.cancelNotification(id);
     this.contentKeys.delete(id);
+    this.triggerInstants.delete(id);
   }
 
   private async submitReminder(
@@ -69,8 +72,13 @@ export class ReminderSchedule {
     stocksById: StocksById,
     language: Language,
   ): Promise<void> {
-    // Its request is left alone: an inexact Android alarm can still be pending after its time.
-    if (reminder.status === 'delivered') return;
+    if (reminder.status === 'delivered') {
+      // A future trigger remains from a shorter lead time. A past one is left alone: an inexact
+      // Android alarm can still be pending after its time.
+      const triggerInstant = this.triggerInstants.get(reminder.id) ?? '';
+      if (triggerInstant > reminder.instant) await this.cancelNotification(reminder.id);
+      return;
+    }
 
     const contentKey = getContentKey(reminder, stocksById, language);
     if (reminder.status === 'upcoming' && this.contentKeys.get(reminder.id) === contentKey) return;
@@ -84,6 +92,7 @@ export class ReminderSchedule {
 
     if (reminder.status === 'upcoming') {
       await this.scheduler.scheduleNotification(notification, new Date(reminder.instant));
+      this.triggerInstants.set(reminder.id, reminder.instant);
     } else {
       // A request from a shorter lead time can be pending under the same id.
       await this.cancelNotification(reminder.id);

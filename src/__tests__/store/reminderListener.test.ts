@@ -198,6 +198,17 @@ describe('an immediate reminder', () => {
     expect(notifications.pendingNotifications).toEqual([]);
   });
 
+  it('leaves no scheduled one for a roll that a restore removed', async () => {
+    const { notifications, runThunk } = await launchStore({ rolls: [januaryRoll] });
+    await runThunk(loadIntoCamera(januaryRoll));
+    await runThunk(updateSettings({ reminderDays: 7 }));
+    await runThunk(addRolls(buildPurchase({ expiry: JANUARY_EXPIRY })));
+
+    await runThunk(importBackup(buildBackup({ rolls: [januaryRoll] }), 'replace'));
+
+    expect(notifications.pendingNotifications).toEqual([]);
+  });
+
   it('is not sent for film that has expired', async () => {
     const { notifications } = await launchStore({ rolls: [buildRoll({ expiry: '2026-12-31' })] });
 
