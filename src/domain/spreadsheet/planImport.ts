@@ -6,8 +6,8 @@ import type { ReviewRow } from './importReview';
 import type { FilmName } from './importTypes';
 import { getFilmKey } from './stocks/customStockNames';
 
-/** The reminder scheduler writes these; they are not a change by the user. */
-const REMINDER_FIELDS = ['notifId', 'reminderAt'];
+/** The reminder scheduler and the currency setting write these; they are not an edit of a roll. */
+const AUTOMATIC_FIELDS = ['notifId', 'reminderAt', 'currency'];
 
 /** Adds the rolls of `rows`, and one custom stock for each distinct film that has no stock. */
 export function planImport(
@@ -51,7 +51,7 @@ function listUnchangedIds<Item extends { id: string }>(
   const isUnchanged = (record: Item): boolean =>
     (Object.keys(record) as (keyof Item & string)[]).every(
       (field) =>
-        REMINDER_FIELDS.includes(field) || currentById.get(record.id)?.[field] === record[field],
+        AUTOMATIC_FIELDS.includes(field) || currentById.get(record.id)?.[field] === record[field],
     );
   return importedRecords.filter(isUnchanged).map(({ id }) => id);
 }

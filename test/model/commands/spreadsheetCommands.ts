@@ -53,8 +53,12 @@ function drawImport(context: CommandContext): Command {
 function drawImportUndo({ model: { lastImport }, records }: CommandContext): Command | null {
   if (!lastImport) return null;
   const importedRecords = [...lastImport.rolls, ...lastImport.customStocks];
+  // A change of the currency setting relabels every roll, and is not an edit.
   const isUnchangedImport = (record: { id: string }): boolean =>
-    isDeepStrictEqual(record, findById(importedRecords, record.id));
+    isDeepStrictEqual(
+      { ...record, currency: null },
+      { ...findById(importedRecords, record.id), currency: null },
+    );
   return {
     thunk: undoImport(lastImport.changes),
     handleSuccess: () => {
