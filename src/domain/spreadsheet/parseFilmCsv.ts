@@ -3,9 +3,11 @@ import { joinFacts } from '../../utils/text';
 import { MAX_NAME_LENGTH } from '../limits';
 import { detectConventions } from './detectConventions';
 import type { FilmCsvOptions, FilmCsvResult, SkippedRow } from './importTypes';
+import { parseHeadingFormat } from './nonFilmRows';
 import { parseFilmRow, type RowContext } from './parseFilmRow';
 import { getColumnLabel, listRecognizedIndexes } from './parseHeader';
 import { readTables, type Table, type TableRow } from './readTables';
+import { resolveAmbiguousColumns } from './resolveAmbiguousColumns';
 import { createStockMatcher } from './stocks/createStockMatcher';
 
 function createSkippedRow(row: TableRow, reason: SkippedRow['reason']): SkippedRow {
@@ -41,20 +43,25 @@ export function parseFilmCsv(
   const sheet = readTables(text);
   if ('cause' in sheet) return { ...result, errors: [sheet] };
 
+  const tables = sheet.tables.map((table) => resolveAmbiguousColumns(table, now));
   const context: RowContext = {
-    ...detectConventions(sheet, now, options),
+    ...detectConventions({ ...sheet, tables }, now, options),
     now,
     matchStock: createStockMatcher(stocks),
+    sectionFormat: parseHeadingFormat(sheet.titleRows.at(-1)?.cells ?? []),
   };
-  result.ignoredColumns = [...new Set(sheet.tables.flatMap(listIgnoredColumns))];
+  result.ignoredColumns = [...new Set(tables.flatMap(listIgnoredColumns))];
   result.skippedRows = sheet.titleRows.map((row) => createSkippedRow(row, 'title'));
 
-  for (const { header, headerRow, rows } of sheet.tables) {
+  for (const { header, headerRow, rows } of tables) {
     result.skippedRows.push(createSkippedRow(headerRow, 'header'));
     for (const tableRow of rows) {
       const rowResult = parseFilmRow(tableRow, header, context);
       if ('skipReason' in rowResult) {
         result.skippedRows.push(createSkippedRow(tableRow, rowResult.skipReason));
+        if (rowResult.skipReason === 'title') {
+          context.sectionFormat = parseHeadingFormat(tableRow.cells) ?? context.sectionFormat;
+        }
       } else if ('errors' in rowResult) {
         result.errors.push(...rowResult.errors);
       } else {

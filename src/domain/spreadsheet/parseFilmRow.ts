@@ -5,6 +5,7 @@ import { parseFilmFormat } from '../recognition/parseFilmFormat';
 import { findCurrencySign, normalizeCurrencySign } from './cells/currencySigns';
 import { parseExpiryCell, parsePurchaseDateCell } from './cells/dateCells';
 import {
+  isNegative,
   isUnknownValue,
   parseFormatCell,
   parseStageCell,
@@ -22,6 +23,8 @@ import type { StockMatcher } from './stocks/createStockMatcher';
 export interface RowContext extends Conventions {
   now: Date;
   matchStock: StockMatcher;
+  /** The format of the last heading that names one. */
+  sectionFormat: FilmFormat | null;
 }
 
 type RowResult = { row: FilmRow } | { errors: CellError[] } | { skipReason: SkippedRow['reason'] };
@@ -46,6 +49,7 @@ function findExtraCellIndex(cells: readonly string[], header: Header): number {
 
 function isPastStock(reader: RowReader, header: Header, now: Date): boolean {
   return (
+    isNegative(reader.getText('availability')) ||
     reader.readValue('stage', parseStageCell) ||
     header.usageIndexes.some((index) =>
       reader.readValue(index, (text) => parseUsageCell(text, now)),
@@ -115,12 +119,15 @@ export function parseFilmRow(tableRow: TableRow, header: Header, context: RowCon
   const cellFormat = reader.readValue('format', parseFormatCell);
   const statedFormat = cellFormat ?? parseFilmFormat([film.model]);
   const note = readNote(reader);
-  const { stock, assumption } = context.matchStock(film, statedFormat);
+  const { stock, assumption } = context.matchStock(film, statedFormat ?? context.sectionFormat);
   if (film.model === '' && !stock) reader.reportError('name', { cause: 'missingName' });
   if (reader.errors.length > 0) return { errors: [...reader.errors, ...optionalReader.errors] };
 
   const defaultFormat = getDefaultFormat(stock);
-  const format = statedFormat ?? defaultFormat;
+  const sectionFormat = (stock?.formats ?? FILM_FORMATS).find(
+    (item) => item === context.sectionFormat,
+  );
+  const format = statedFormat ?? sectionFormat ?? defaultFormat;
   const assumptions = [...optionalReader.assumptions];
   if (assumption) assumptions.unshift(assumption);
   if (quantity === null) assumptions.push('defaultQuantity');

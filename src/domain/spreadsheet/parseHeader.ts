@@ -19,18 +19,23 @@ const FIELD_ENTRIES = Object.entries(HEADER_NAMES_BY_FIELD) as [Field, string[]]
 /** A remark such as "(MM/YYYY)", unless it changes the meaning, as in "Price (total)". */
 const REMARK = /[([](?![^)\]]*(?:total|pack|per box|frame|shot|dev|总|盒))[^)\]]*[)\]]/g;
 const DATE_FORMAT = /\b[dmy]{2,4}(?:\W[dmy]{2,4})+\b/;
+/** In "Price/pcs", the part after the slash is a unit and not a synonym. */
+const PER_UNIT = /\/ ?(?:pcs?|stk|stuck|rolle|卷)\.?$/;
 const SYNONYM_SEPARATOR = /[/&]| or | and |(?<=[a-z]) ?(?=[一-鿿])|(?<=[一-鿿]) ?(?=[a-z])/;
 
 /** Reduces "Price (USD)" to "price", and a list of synonyms such as "品牌/Brand" to its first. */
-function normalizeHeaderName(cell: string): string {
+export function normalizeHeaderName(cell: string): string {
   if (cell.length > MAX_NAME_LENGTH) return '';
   // "Film #" is a serial number, not a name.
   const text = foldText(cell).replace(REMARK, '').replace(DATE_FORMAT, '').replace(/#$/, 'number');
   const parts = text
     .replace(findCurrencySign(text) ?? '', '')
+    .replace(PER_UNIT, '')
     .split(SYNONYM_SEPARATOR)
     .map(normalizeSearchText)
     .filter(Boolean);
+  if (parts.length < 2) return parts.join('');
+
   const knownParts = FIELD_ENTRIES.flatMap(([, names]) =>
     parts.filter((part) => names.includes(part)),
   );
@@ -40,6 +45,8 @@ function normalizeHeaderName(cell: string): string {
 /** Returns null when no cell is the header of a name column. */
 export function parseHeader(cells: readonly string[]): Header | null {
   const cellNames = cells.map(normalizeHeaderName);
+  if (!cellNames.some((name) => HEADER_NAMES_BY_FIELD.name.includes(name))) return null;
+
   const unclaimedNames = new Set(cellNames);
   const indexByField: Header['indexByField'] = {};
   for (const [field, names] of FIELD_ENTRIES) {
@@ -48,7 +55,6 @@ export function parseHeader(cells: readonly string[]): Header | null {
     indexByField[field] = cellNames.indexOf(name);
     unclaimedNames.delete(name);
   }
-  if (indexByField.name === undefined) return null;
 
   const hasRemainingQuantity = cellNames.some((name) => REMAINING_QUANTITY_NAMES.includes(name));
   const usageIndexes = cellNames.flatMap((name, index) =>

@@ -10,6 +10,8 @@ const HEADER_SEARCH_ROW_COUNT = 50;
 const MAX_HEADER_CELL_COUNT = 16_384;
 const CONTROL_CHARACTERS = /[^\P{Cc}\t\n]|[\u200b\ufeff]/gu;
 const SPACE_BEFORE_QUOTED_CELL = /([,;]) +"(?!")/g;
+/** Copied cells are not escaped when only their first words are in quotation marks. */
+const PARTLY_QUOTED_CELL = /(?<=^|[\t\n])"[^"\t\n]+" *[^"\s][^\t\n]*/g;
 
 export interface TableRow {
   rowNumber: number;
@@ -37,8 +39,15 @@ function normalizeText(text: string): string {
     .replace(/\u00a0/g, ' ');
 }
 
+function quoteCell(cell: string): string {
+  return Papa.unparse([[cell]], { quotes: true });
+}
+
 function parseRecords(text: string, delimiter: string, preview = 0): Papa.ParseResult<string[]> {
-  const csv = delimiter === '\t' ? text : text.replace(SPACE_BEFORE_QUOTED_CELL, '$1"');
+  const csv =
+    delimiter === '\t'
+      ? text.replace(PARTLY_QUOTED_CELL, quoteCell)
+      : text.replace(SPACE_BEFORE_QUOTED_CELL, '$1"');
   return Papa.parse<string[]>(csv, { delimiter, newline: '\n', preview });
 }
 
@@ -52,13 +61,18 @@ function countRecognizedColumns(cells: readonly string[]): number {
  * title rows and decimal commas mislead.
  */
 function detectLayout(text: string): { delimiter: string; columnCount: number } | undefined {
-  return DELIMITERS.flatMap((delimiter) =>
-    parseRecords(text, delimiter, HEADER_SEARCH_ROW_COUNT).data.map((cells) => ({
-      delimiter,
-      columnCount: countRecognizedColumns(cells),
-      cellCount: cells.length,
-    })),
-  )
+  // The comma also serves a file with one column.
+  const delimiters = DELIMITERS.filter(
+    (delimiter) => delimiter === ',' || text.includes(delimiter),
+  );
+  return delimiters
+    .flatMap((delimiter) =>
+      parseRecords(text, delimiter, HEADER_SEARCH_ROW_COUNT).data.map((cells) => ({
+        delimiter,
+        columnCount: countRecognizedColumns(cells),
+        cellCount: cells.length,
+      })),
+    )
     .filter(({ columnCount }) => columnCount > 0)
     .sort((left, right) => right.columnCount - left.columnCount || right.cellCount - left.cellCount)
     .at(0);

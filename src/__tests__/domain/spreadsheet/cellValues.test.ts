@@ -115,6 +115,8 @@ describe('price', () => {
     ['８', 800],
     ['free', 0],
     ['-', null],
+    ['$ -', null],
+    ['20,- $', 2000],
   ])('reads "%s" as %s cents', (cell, unitPriceCents) => {
     expect(parseColumn('Price', [cell], { currency: '$' }).rows).toMatchObject([
       { unitPriceCents },
@@ -183,6 +185,7 @@ describe('format', () => {
     ['35', '135'],
     ['35 MM', '135'],
     ['135-36', '135'],
+    ['Kleinbild', '135'],
     ['120mm', '120'],
     ['Medium format', '120'],
     ['4×5', 'sheet'],
@@ -198,6 +201,20 @@ describe('format', () => {
 
   it('takes a missing format from the name', () => {
     expect(parseCsv('Film\nPortra 400 120').rows[0]?.format).toBe('120');
+  });
+
+  it('takes a missing format from the last heading that names one', () => {
+    const { rows } = parseCsv('Medium format\nFilm,Qty\nHP5,1\n4x5\nBlack & white\nFP4,1');
+
+    expect(rows.map((row) => row.format)).toEqual(['120', 'sheet']);
+  });
+
+  it('ignores a heading whose format the stock lacks', () => {
+    expect(parseCsv('Film,Qty\n120\nInstax Mini,1').rows[0]?.format).toBe('instax');
+  });
+
+  it('takes no format from a comment', () => {
+    expect(parseCsv('Film,Qty\n# Buy more 120\nHP5,1').rows[0]?.format).toBe('135');
   });
 });
 

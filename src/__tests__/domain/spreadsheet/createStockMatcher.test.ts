@@ -28,6 +28,9 @@ it.each([
   ['Lomo Purple', null, 'lomography-lomochrome-purple'],
   ['400D', null, 'cinestill-400d'],
   ['Kentmere', 400, 'kentmere-pan-400'],
+  ['P3200', null, 'kodak-t-max-p3200'],
+  ['5219分装', null, 'kodak-vision3-500t'],
+  ['柯達 Gold 200', null, 'kodak-gold-200'],
   ['柯达金200', null, 'kodak-gold-200'],
 ])('matches "%s" at ISO %s to %s', (name, iso, stockId) => {
   expect(matchName(name, iso)).toEqual({ stockId });

@@ -22,6 +22,10 @@ describe('spellings of one file', () => {
     ['a totals row', `${CLEAN_CSV}Total,,7,23.50`],
     ['trailing delimiters', CLEAN_CSV.replace(/\d$/gm, '$&,')],
     ['Chinese headers', CLEAN_CSV.replace(/.*/, '型号,规格,数量（卷）,单价')],
+    ['Traditional Chinese headers', CLEAN_CSV.replace(/.*/, '底片名稱,片幅,數量,單價')],
+    ['German headers', CLEAN_CSV.replace(/.*/, 'Bezeichnung,Format,Anzahl,Preis/Stück')],
+    ['a German totals row', `${CLEAN_CSV}Summe,,7,23.50`],
+    ['formats under "Film type"', CLEAN_CSV.replace('Format', 'Film type')],
     ['punctuated headers', CLEAN_CSV.replace(/.*/, 'film_stock,Size:,# of rolls,Cost / roll')],
     ['another column order', 'Price,Qty,Size,Name\n15.5,5,35,Portra 400\n8,2,120,HP5'],
   ])('reads the same rows with %s', (_change, text) => {
@@ -42,6 +46,29 @@ describe('columns', () => {
 
   it.each(['Total cost', 'Price (total)', 'Price/pack'])('ignores the column "%s"', (header) => {
     expect(parseCsv(`Film,${header}\nHP5,40`).rows[0]?.unitPriceCents).toBeNull();
+  });
+
+  it.each([
+    ['Type', 'B&W'],
+    ['Exp', '36'],
+    ['Bought', '10'],
+    ['Expired', 'Yes'],
+    ['Available', 'Soon'],
+  ])('ignores the column "%s" when it holds "%s"', (header, cell) => {
+    expect(parseCsv(`Film,Qty,${header}\nHP5,2,${cell}`)).toMatchObject({
+      errors: [],
+      ignoredColumns: [header],
+    });
+  });
+
+  it('reads a pasted cell that starts with a quoted word', () => {
+    expect(parseCsv('Film\tNotes\nHP5\t"Frozen" says the seller').rows[0]?.note).toBe(
+      '"Frozen" says the seller',
+    );
+  });
+
+  it('reads Expired as the expiry when it holds dates', () => {
+    expect(parseCsv('Film,Expired\nHP5,03/2019').rows[0]?.expiry).toBe('2019-03-31');
   });
 
   it('reads Stock as the quantity when another column has the name', () => {
@@ -76,6 +103,7 @@ describe('rows', () => {
 
   it.each([
     ['Qty', '0', 'zeroQuantity'],
+    ['In stock', 'No', 'notInStock'],
     ['Status', 'In camera', 'notInStock'],
     ['Stage', 'At the lab', 'notInStock'],
     ['状态', '已拍完', 'notInStock'],

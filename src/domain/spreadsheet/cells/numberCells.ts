@@ -10,9 +10,11 @@ export type DecimalMark = '.' | ',' | null;
 const GROUP_OR_THREE_DECIMALS = /^[1-9]\d{0,2}([.,])\d{3}$/;
 const COMPUTED_AMOUNT = /^\d+[.,]\d{4,}$|^\d(?:[.,]\d+)?e[+-]?\d\d?$/;
 const PRICE_PARTS = /^(\D*?)([.,]\d+|\d(?:[\d.,' e+]*\d)?)(\D*)$/;
-const PRICE_SUFFIX = /(?:each|ea\.?|(?:\/|per|a) ?(?:roll|sheet|ea)|[/每一][卷张]|[.,]-)$/;
+const PRICE_SUFFIX = /(?:each|ea\.?|(?:\/|per|a) ?(?:roll|sheet|ea)|[/每一][卷张])$/;
+/** The dash of "20,- €". */
+const ZERO_DECIMALS = /(?<=\d)[.,][-–]+(?!\d)/;
 const FREE_OF_CHARGE = /^(?:free|gift|免费|赠送|赠品)$/;
-const QUANTITY_UNIT = /^[x×]|(?:[x×卷张个]|rolls?|sheets?|pcs?)\.?$/g;
+const QUANTITY_UNIT = /^[x×]|(?:[x×卷张个]|rolls?|sheets?|pcs?|stk|stuck|rollen?)\.?$/g;
 const ISO_LABEL = /iso|asa|\/ ?\d\d ?°?$|[dt度]$/g;
 const ISO_RANGE = /^\d+ ?[-–~] ?\d+$/;
 
@@ -77,6 +79,7 @@ export function parsePriceCell(text: string, context: PriceContext): CellResult<
   const priceText = foldText(text)
     .replace(FREE_OF_CHARGE, '0')
     .replace(PRICE_SUFFIX, '')
+    .replace(ZERO_DECIMALS, '')
     .replace(/’/g, "'")
     // The point of an abbreviation, as in "Fr.12", is not a decimal mark.
     .replace(/(?<=\p{L})\./gu, ' ');

@@ -72,7 +72,9 @@ function createMatch(
 ): StockMatch {
   const [candidate, otherCandidate] = preferences.reduce(
     (remaining, isPreferred) =>
-      remaining.some(isPreferred) ? remaining.filter(isPreferred) : remaining,
+      remaining.length > 1 && remaining.some(isPreferred)
+        ? remaining.filter(isPreferred)
+        : remaining,
     candidates,
   );
   if (otherCandidate) return { stock: null, assumption: 'ambiguousName' };

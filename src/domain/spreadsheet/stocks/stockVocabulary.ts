@@ -18,6 +18,8 @@ const SPELLINGS: [RegExp, string][] = [
   [/gray/g, 'grey'],
   [/black (?:and )?white/g, 'bw'],
   [/(?<=tri ?x) pan/g, ''],
+  [/(?<=^|kodak )p ?3200$/g, 'tmax p3200'],
+  [/柯達/g, '柯达'],
   [/ortho ?80/g, 'ortho plus 80'],
   // One token, so that the first-generation "Vision 500T" is not a part of this name.
   [/vision ?3(?!20)/g, 'visioniii '],
@@ -26,7 +28,10 @@ const SPELLINGS: [RegExp, string][] = [
   [/\b(?:c ?41|e ?6|ecn ?2)\b/g, ''],
 ];
 
-const GENERIC_WORDS = 'film professional prof photo alaris iso asa expired 胶卷 胶片'.split(' ');
+const GENERIC_WORDS =
+  'film professional prof photo alaris iso asa expired respooled 胶卷 胶片 分装 分装卷 过期'.split(
+    ' ',
+  );
 
 const WORDS_BY_KIND: Record<FilmKind, string[]> = {
   color_neg: ['color', 'negative', '彩色', '负片', '彩负'],
