@@ -27,6 +27,9 @@ describe('matchFilmStocks', () => {
     ['a numeral read as bars', ['PHOENIX ||', 'ISO 200'], 'harman-phoenix-ii'],
     ['an incorrect letter in a long word', ['Kodachrone'], 'kodak-kodachrome-64'],
     ['an incorrect letter before a speed', ['Ektor 100'], 'kodak-ektar-100'],
+    ['an m read as rn', ['Kentrnere', 'PAN', '100'], 'kentmere-pan-100'],
+    ['a name beside a speed scale', ['DELTA', '3200', 'EI 400 800 1600'], 'ilford-delta-3200'],
+    ['a name beside a developer', ['ILFORD', 'DELTA 400', 'KODAK T-MAX 1+4'], 'ilford-delta-400'],
     ['a name that is only a brand and a speed', ['FUJIFILM', '36', '400'], 'fujifilm-400'],
   ])('identifies %s', (_kind, lines, expectedId) => {
     expect(matchStockIds(lines)[0]).toBe(expectedId);
@@ -64,6 +67,10 @@ describe('matchFilmStocks', () => {
 
   it('does not take the company "HARMAN technology" for the Harman brand', () => {
     expect(matchStockIds(['Use a red filter', '125', 'HARMAN technology Ltd'])).toEqual([]);
+  });
+
+  it('does not take the street "Ilford Way" for the Ilford brand', () => {
+    expect(matchStockIds(['PAN 100', 'Ilford Way'])).toContain('kentmere-pan-100');
   });
 
   it('offers the whole family when the speed is unreadable', () => {

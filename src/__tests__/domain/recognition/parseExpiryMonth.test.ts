@@ -72,6 +72,7 @@ describe('parseExpiryMonth', () => {
       '© 2023',
       '© Acme 03/2019',
       'Rev. 03/2019',
+      'Emul. No. 2011-12',
       'BN. 412 06 11 2022',
       '1/2000',
       'ISO 9001-2015',
@@ -84,6 +85,7 @@ describe('parseExpiryMonth', () => {
   describe('misreads', () => {
     it.each([
       ['l1/2028', '2028-11'],
+      ['EXP II/2028', '2028-11'],
       ['I0/2028', '2028-10'],
       ['0|/2028', '2028-01'],
       ['O5/2O28', '2028-05'],
@@ -100,6 +102,10 @@ describe('parseExpiryMonth', () => {
 
     it('ignores a misread name that fits two months', () => {
       expect(parseExpiryMonth(['MAX 1998'], NOW)).toBeNull();
+    });
+
+    it('reads "II" before a recent year as 11, not as a Roman numeral', () => {
+      expect(parseExpiryMonth(['EXP II 2028'], NOW)).toBe('2028-11');
     });
 
     it('ignores a truncated year', () => {

@@ -18,8 +18,9 @@ const ZERO = '[0oq]';
 const ONE = '[1il|!]';
 const TWO = '[2z]';
 const DIGIT = '[\\doil|!zsb]';
-// "II" is the Roman 2, not a misread 11.
-const MONTH_DIGITS = `(?!ii)(?:${ZERO}${DIGIT}|${ONE}(?:${ZERO}|${ONE}|${TWO}))`;
+// "II" is a misread 11 only before a year from 2000; on older boxes it is the Roman 2.
+const RECENT_YEAR_START = `\\W{1,3}${TWO}${ZERO}`;
+const MONTH_DIGITS = `(?!ii(?!${RECENT_YEAR_START}))(?:${ZERO}${DIGIT}|${ONE}(?:${ZERO}|${ONE}|${TWO}))`;
 
 const YEAR = `(?<year>(?:${ONE}9|${TWO}${ZERO})${DIGIT}{2})`;
 // "04/20" may be the start of "04/2027".
@@ -86,7 +87,11 @@ export const DATE_FORMATS: readonly DateFormat[] = [
   defineFormat(`${MONTH_NAME}\\.? ${DAY},? ${YEAR}`, 'label', parseMonthName),
   defineFormat(`${DAY}[-/.]${MONTH_NAME}[-/.]${YEAR}`, 'label', parseMonthName),
   defineFormat(`${MONTH_NAME}\\.?\\n${YEAR}`, 'label', parseMonthName),
-  defineFormat(`(?<month>[ivx]{1,4})${NAME_SEPARATOR}${YEAR}`, 'label', parseRomanMonth),
+  defineFormat(
+    `(?!ii${RECENT_YEAR_START})(?<month>[ivx]{1,4})${NAME_SEPARATOR}${YEAR}`,
+    'label',
+    parseRomanMonth,
+  ),
   // 20270930, 20247, 2024 7, 112026, 1/2000
   defineFormat(`${YEAR}${PADDED_MONTH}[0-3]\\d`, 'label'),
   defineFormat(`${YEAR} ?${MONTH}`, 'label'),

@@ -42,7 +42,7 @@ const LABEL = new RegExp(`(${EXPIRY_LABELS.join('|')})|${PRODUCTION_LABELS.join(
 const REFERENCE_LABELS = [
   '©(?: (?!exp)[a-z]+,?)?|\\(c\\)|copyright',
   '\\b(?:q|gb|hg) ?/ ?[a-z]+|标准号?',
-  '\\b(?:rev|ver|lot|batch|bn|cat|tel)(?:\\.? no)?|批号|乳剂号',
+  '\\b(?:rev|ver|lot|batch|bn|cat|tel|em|emul|emulsion)(?:\\.? ?n[or])?|批号|乳剂号|乳剤番号',
 ];
 
 const REFERENCE_PREFIX = new RegExp(`(?:${REFERENCE_LABELS.join('|')})[.:# ]*$`);

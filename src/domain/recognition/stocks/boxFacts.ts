@@ -12,8 +12,9 @@ export interface BoxFacts {
   emulsions: Emulsion[];
 }
 
-/** Names a company or a camera, not the film. */
-const MISLEADING_TEXT = /harman\stech\w*|(?:i-type|sx-70) cam\w*/g;
+/** Names a company, a street, a camera or a developer, not the film. */
+const MISLEADING_TEXT =
+  /harman\stech\w*|ilford way|(?:i-type|sx-70) cam\w*|t-?max(?: rs)? (?:developer|1 ?[+:] ?\d)/g;
 const LETTER_O_IN_NUMBER = /(?<=\do*)o(?=o*(?:\d|\b))/g;
 
 /** The second brand that a box prints, in a web address or as the source of the film. */
@@ -23,9 +24,9 @@ const SUPPLIER_BY_BRAND = new Map([
 ]);
 
 const SPEED = '(20|25|32|50|64|80|100|125|160|200|250|320|400|500|640|800|1000|1600|3200)';
-// A range, such as "ISO 100-400", states no speed.
+// A range ("ISO 100-400") or a scale ("EI 400 800 1600") states no speed.
 const SPEED_PATTERNS = [
-  new RegExp(`\\b(?:[il1][s5][o0]|asa|e\\.?[il1]\\.|ei)[ :]*${SPEED}(?!-?\\d)`, 'g'),
+  new RegExp(`\\b(?:[il1][s5][o0]|asa|e\\.?[il1]\\.|ei)[ :]*${SPEED}(?!-?\\d|(?: \\d+00){2})`, 'g'),
   new RegExp(`\\b(?<!\\d-)${SPEED} ?(?:iso|asa|/ ?[1-3]\\d ?°)`, 'g'),
 ];
 const WORD_WITH_SPEED = new RegExp(`\\b([a-z]{3,}) ?${SPEED}(?!-?\\d)`, 'g');

@@ -58,6 +58,8 @@ function listSpellingCandidates({ words }: CompactText, index: StockIndex): Set<
     const previousWord = words[wordIndex - 1] ?? '';
     const nextWord = words[wordIndex + 1] ?? '';
     candidates.add(word);
+    // An "m" read as "rn" is two edits away.
+    candidates.add(word.replace('rn', 'm'));
     if (index.searchKeyByText.has(previousWord)) candidates.add(previousWord + word);
     if (index.searchKeyByText.has(nextWord)) candidates.add(word + nextWord);
   });
