@@ -9,10 +9,18 @@ function applyToRecords<Item extends { id: string }>(
 ): readonly Item[] {
   if (savedRecords.length === 0 && deletedIds.length === 0) return records;
 
-  const recordsById = indexById(records);
-  for (const record of savedRecords) recordsById.set(record.id, record);
-  for (const id of deletedIds) recordsById.delete(id);
-  return [...recordsById.values()];
+  const unappliedRecords = indexById(savedRecords);
+  const nextRecords = records
+    .map((record) => {
+      const savedRecord = unappliedRecords.get(record.id);
+      if (savedRecord) unappliedRecords.delete(record.id);
+      return savedRecord ?? record;
+    })
+    .concat([...unappliedRecords.values()]);
+  if (deletedIds.length === 0) return nextRecords;
+
+  const deletedIdSet = new Set(deletedIds);
+  return nextRecords.filter((record) => !deletedIdSet.has(record.id));
 }
 
 function applyToFrameCounts(

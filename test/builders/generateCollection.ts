@@ -1,6 +1,8 @@
+import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { subDays } from 'date-fns/subDays';
+import { subSeconds } from 'date-fns/subSeconds';
 
 import { filmStocks } from '../../src/catalog/filmCatalog';
 import { gearModels } from '../../src/catalog/gearCatalog';
@@ -73,13 +75,13 @@ function generatePurchase(random: Random, cameras: Gear[], now: Date, currency: 
 
   return Array.from({ length: drawInteger(1, 5) }, () => {
     if (stage === 'in_stock') return buildRoll(purchase);
-    const loadAgeDays = drawInteger(20, ageDays);
+    const loadTime = subSeconds(subDays(now, drawInteger(20, ageDays - 1)), drawInteger(0, 36_000));
     return buildRollInCamera(drawItem(cameras), {
       ...purchase,
-      loadedAt: subDays(now, loadAgeDays).toISOString(),
-      ...(stage !== 'loaded' && { finishedAt: subDays(now, loadAgeDays - 10).toISOString() }),
+      loadedAt: loadTime.toISOString(),
+      ...(stage !== 'loaded' && { finishedAt: addDays(loadTime, 10).toISOString() }),
       ...(stage === 'developed' && {
-        developedAt: subDays(now, loadAgeDays - 18).toISOString(),
+        developedAt: addDays(loadTime, 18).toISOString(),
         lab: drawItem(LABS),
         devCostCents: drawInteger(8, 25) * 100,
       }),

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import type { Locator, Page } from '@playwright/test';
 
 import type { TabParams } from '../../src/navigation/types';
@@ -51,5 +53,28 @@ export class AppDriver {
 
   enterText(label: Name, text: string): Promise<void> {
     return this.getByLabel(label).fill(text);
+  }
+
+  /** Presses `buttonName`, and answers its file chooser. The type follows from `fileName`. */
+  async chooseFile(buttonName: Name, fileName: string, content: string | Buffer): Promise<void> {
+    const [fileChooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.pressButton(buttonName),
+    ]);
+    await fileChooser.setFiles({ name: fileName, mimeType: '', buffer: Buffer.from(content) });
+  }
+
+  /** Presses `buttonName`, and returns the content of the first download that it starts. */
+  async downloadFile(buttonName: Name): Promise<string> {
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download'),
+      this.pressButton(buttonName),
+    ]);
+    return readFile(await download.path(), 'utf8');
+  }
+
+  async writeClipboard(text: string): Promise<void> {
+    await this.page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+    await this.page.evaluate((clipboardText) => navigator.clipboard.writeText(clipboardText), text);
   }
 }

@@ -6,6 +6,7 @@ import { createTestStore } from '../../../test/createTestStore';
 import { importBackup } from '../../store/backupThunks';
 import { editCustomStock } from '../../store/customStockThunks';
 import { logFrame } from '../../store/frameThunks';
+import { editGear } from '../../store/gearThunks';
 import { editRolls, finishRoll, setStorageNotes, undoRollStep } from '../../store/rollThunks';
 import type { AppThunk } from '../../store/types';
 
@@ -21,6 +22,7 @@ describe('a merge of a backup that was written while the clock was ahead', () =>
     ['storage note', setStorageNotes(new Map([[roll.id, 'Bag']]))],
     ['stage change', finishRoll(roll.id)],
     ['undo', undoRollStep(roll.id, 'loaded')],
+    ['gear edit', editGear(camera.id, { ...camera, notes: 'New seals' })],
     ['frame', logFrame(roll.id)],
     ['custom stock edit', editCustomStock(stock.id, { ...stock, iso: 100 })],
   ])('keeps a later %s', async (_description, thunk) => {

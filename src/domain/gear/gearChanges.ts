@@ -1,6 +1,7 @@
 import { groupBy } from '../../utils/collections';
 import { getRecord, type ChangeSet, type Collection } from '../collection';
 import type { Frame } from '../frames/frame';
+import { getUpdateInstant } from '../getUpdateInstant';
 import type { Roll } from '../rolls/roll';
 import { RuleError } from '../RuleError';
 import { findGearViolation, getGearName, isOwnedCamera, type Gear } from './gear';
@@ -69,7 +70,7 @@ export function planGearUpdate(
   now: Date,
 ): ChangeSet {
   const previousGear = getRecord(records.gear, gearId);
-  const gear = { ...previousGear, ...fields, updatedAt: now.toISOString() };
+  const gear = { ...previousGear, ...fields, updatedAt: getUpdateInstant(previousGear, now) };
   if (!isOwnedCamera(gear)) assertNoLoadedRoll(gearId, records.rolls);
   assertConsistentFields(gear);
   return { savedGear: [gear], savedRolls: updateLinkedRolls(records.rolls, previousGear, gear) };

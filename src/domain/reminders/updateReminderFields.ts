@@ -6,11 +6,14 @@ function getReminderFields(
   reminder: Reminder | undefined,
   nowInstant: string,
 ): Pick<Roll, 'notifId' | 'reminderAt'> {
+  // The expiry differs when the roll was edited after the reminder was planned.
+  const isCovered = reminder?.expiry === roll.expiry;
+  if (isCovered && reminder.status === 'upcoming')
+    return { notifId: reminder.id, reminderAt: reminder.instant };
+
   // A past instant outlives its reminder, so that undoing a load does not notify again.
   const deliveredAt = wasReminded(roll, nowInstant) ? roll.reminderAt : null;
-  // The expiry differs when the roll was edited after the reminder was planned.
-  if (reminder?.expiry !== roll.expiry) return { notifId: null, reminderAt: deliveredAt };
-  if (reminder.status === 'upcoming') return { notifId: reminder.id, reminderAt: reminder.instant };
+  if (!isCovered) return { notifId: null, reminderAt: deliveredAt };
   return { notifId: reminder.id, reminderAt: deliveredAt ?? reminder.instant };
 }
 
@@ -31,7 +34,9 @@ export function updateReminderFields(
 
   const updatedRolls: Roll[] = [];
   for (const roll of rolls) {
-    const fields = getReminderFields(roll, remindersByRollId.get(roll.id), nowInstant);
+    const reminder = remindersByRollId.get(roll.id);
+    if (reminder === undefined && roll.reminderAt === null) continue;
+    const fields = getReminderFields(roll, reminder, nowInstant);
     if (fields.notifId !== roll.notifId || fields.reminderAt !== roll.reminderAt) {
       updatedRolls.push({ ...roll, ...fields });
     }

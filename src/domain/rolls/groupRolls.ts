@@ -15,11 +15,24 @@ export function getRollGroupKey(roll: GroupFields): string {
   return `${stockId}|${format}|${expiry}|${unitPriceCents}|${purchasedAt}|${note}`;
 }
 
+// Each change regroups the whole list, and all but the changed rolls are the same objects.
+const keysByRoll = new WeakMap<Roll, string>();
+
+function getCachedGroupKey(roll: Roll): string {
+  let key = keysByRoll.get(roll);
+  if (key === undefined) {
+    key = getRollGroupKey(roll);
+    keysByRoll.set(roll, key);
+  }
+  return key;
+}
+
 export function groupRolls(rolls: readonly Roll[]): RollGroup[] {
-  const groupsByKey = groupBy(rolls, (roll) =>
-    roll.stage === 'in_stock' ? getRollGroupKey(roll) : roll.id,
-  );
-  return [...groupsByKey.values()];
+  const inStockRolls = rolls.filter((roll) => roll.stage === 'in_stock');
+  const usedRolls = rolls.filter((roll) => roll.stage !== 'in_stock');
+  return usedRolls
+    .map((roll): RollGroup => [roll])
+    .concat([...groupBy(inStockRolls, getCachedGroupKey).values()]);
 }
 
 /** Returns `roll`, followed by the other rolls of its card. */

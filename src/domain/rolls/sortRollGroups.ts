@@ -14,11 +14,24 @@ function sortByKey<Key>(
   compareKeys: (left: Key, right: Key) => number,
 ): RollGroup[] {
   const groupsByKey = groupBy(groups, (group) => getKey(group[0]));
-  return [...groupsByKey.keys()].sort(compareKeys).flatMap((key) => groupsByKey.get(key) ?? []);
+  const sortedGroups: RollGroup[] = [];
+  for (const key of [...groupsByKey.keys()].sort(compareKeys)) {
+    groupsByKey.get(key)?.forEach((group) => sortedGroups.push(group));
+  }
+  return sortedGroups;
 }
 
-function getLatestStepInstant(roll: Roll): string {
-  return roll.developedAt ?? roll.finishedAt ?? roll.loadedAt ?? roll.createdAt;
+function sortByLatestStep(groups: readonly RollGroup[]): RollGroup[] {
+  return groups
+    .map((group) => {
+      const roll = group[0];
+      return {
+        group,
+        time: Date.parse(roll.developedAt ?? roll.finishedAt ?? roll.loadedAt ?? roll.createdAt),
+      };
+    })
+    .sort((left, right) => right.time - left.time)
+    .map(({ group }) => group);
 }
 
 /** Expiry orders only film in stock. Used rolls follow it, as does film without an expiry. */
@@ -32,7 +45,7 @@ export function sortRollGroups(
   sortOrder: Preferences['rollSortOrder'],
   stocksById: StocksById,
 ): RollGroup[] {
-  const newestFirst = sortByKey(groups, getLatestStepInstant, compareAscending).reverse();
+  const newestFirst = sortByLatestStep(groups);
   switch (sortOrder) {
     case 'newest':
       return newestFirst;
