@@ -20,6 +20,7 @@ export function createPreviewServices(parameters: URLSearchParams): AppServices 
     openDatabase: () => openPreviewDatabase(parameters, locale),
     getDeviceLocale: () => locale,
     playHaptic: () => undefined,
+    announceMessage: () => undefined,
     setNativeThemeMode: () => undefined,
     openSystemSettings: async () => console.info('A phone opens the system settings here.'),
     camera: createPreviewCameraService(parameters),

@@ -24,6 +24,8 @@ export interface AppServices {
   createId: () => string;
   getDeviceLocale: () => DeviceLocale;
   playHaptic: (effect: HapticEffect) => void;
+  /** Queues `message` for the screen reader. */
+  announceMessage: (message: string) => void;
   /** Applies to the keyboard, the pickers and the share sheet. */
   setNativeThemeMode: (themeMode: Preferences['themeMode']) => void;
   openSystemSettings: () => Promise<void>;

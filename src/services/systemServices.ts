@@ -3,7 +3,7 @@ import { getStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 import { getLocales } from 'expo-localization';
-import { Appearance } from 'react-native';
+import { AccessibilityInfo, Appearance } from 'react-native';
 
 import type { AppServices } from './AppServices';
 import { openDeviceDatabase } from './openDeviceDatabase';
@@ -17,6 +17,8 @@ export const systemServices = {
   createId: randomUUID,
   getDeviceLocale: () => getLocales()[0],
   playHaptic: playDeviceHaptic,
+  announceMessage: (message) =>
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
   setNativeThemeMode: (themeMode) =>
     Appearance.setColorScheme(themeMode === 'system' ? 'unspecified' : themeMode),
   openSystemSettings: openSettings,

@@ -11,6 +11,7 @@ export function createFakeServices() {
   return {
     ...createFakeStoreServices(),
     playHaptic: jest.fn(),
+    announceMessage: jest.fn(),
     setNativeThemeMode: jest.fn(),
     openSystemSettings: jest.fn(async () => undefined),
     readClipboardText: jest.fn(async () => ''),
