@@ -1,4 +1,5 @@
 import './filterLibraryLogs';
+import './polyfillAnnouncements';
 
 import { registerRootComponent } from 'expo';
 
