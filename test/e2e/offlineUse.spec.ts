@@ -6,7 +6,7 @@ import { expect, test } from './fixtures';
 async function identifyAndAddFilm(app: AppDriver): Promise<void> {
   await app.pressButton('Identify a film box');
   await app.pressButton('Take photo');
-  await app.pressButtonIn('sheet', /^Kodak Portra 400/);
+  await app.pressButtonIn('sheet', /^Kodak Portra 400 /);
   await app.pressButton('Scan expiry date');
   await app.pressButton('Take photo');
   await app.pressButton('Add 1 roll');
@@ -55,7 +55,8 @@ async function measureDistanceAndSplitImage(app: AppDriver): Promise<void> {
   await app.pressButton('Back');
   await app.pressButton(/^Long-image split/);
   await app.chooseFile('Choose image', 'strip.png', await image.png().toBuffer());
-  await app.downloadFile(/^Save \d pieces/);
+  await app.pressButton('Save 3 pieces');
+  await expect(app.getByText(/^3 pieces saved/)).toBeVisible();
   await app.pressButton('Back');
 }
 

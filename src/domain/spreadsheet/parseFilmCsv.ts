@@ -2,9 +2,10 @@ import type { FilmStock } from '../../catalog/types';
 import { joinFacts } from '../../utils/text';
 import { MAX_NAME_LENGTH } from '../limits';
 import { detectConventions } from './detectConventions';
+import { findFormatColumns, listPurchaseHeaders } from './formatColumns';
 import type { FilmCsvOptions, FilmCsvResult, SkippedRow } from './importTypes';
 import { parseHeadingFormat } from './nonFilmRows';
-import { parseFilmRow, type RowContext } from './parseFilmRow';
+import { parseFilmRow, type RowContext, type RowResult } from './parseFilmRow';
 import { getColumnLabel, listRecognizedIndexes } from './parseHeader';
 import { readTables, type Table, type TableRow } from './readTables';
 import { resolveAmbiguousColumns } from './resolveAmbiguousColumns';
@@ -23,6 +24,7 @@ function listIgnoredColumns({ header, headerRow, rows }: Table): string[] {
     });
   }
   for (const index of listRecognizedIndexes(header)) filledIndexes.delete(index);
+  for (const { index } of findFormatColumns(header)) filledIndexes.delete(index);
   return [...filledIndexes].map((index) => getColumnLabel(header, index));
 }
 
@@ -53,22 +55,30 @@ export function parseFilmCsv(
   result.ignoredColumns = [...new Set(tables.flatMap(listIgnoredColumns))];
   result.skippedRows = sheet.titleRows.map((row) => createSkippedRow(row, 'title'));
 
+  function addRowResult(tableRow: TableRow, rowResult: RowResult): void {
+    if ('skipReason' in rowResult) {
+      result.skippedRows.push(createSkippedRow(tableRow, rowResult.skipReason));
+      if (rowResult.skipReason === 'title') {
+        context.sectionFormat = parseHeadingFormat(tableRow.cells) ?? context.sectionFormat;
+      }
+    } else if ('errors' in rowResult) {
+      result.errors.push(...rowResult.errors);
+    } else {
+      const { row } = rowResult;
+      if (row.omittedCells.length > 0) result.recoverableRowCount += 1;
+      if (row.omittedCells.length === 0 || options.omitsInvalidValues) result.rows.push(row);
+      else result.errors.push(...row.omittedCells);
+    }
+  }
+
   for (const { header, headerRow, rows } of tables) {
-    result.skippedRows.push(createSkippedRow(headerRow, 'header'));
+    const formatColumns = findFormatColumns(header);
+    addRowResult(headerRow, { skipReason: 'header' });
     for (const tableRow of rows) {
-      const rowResult = parseFilmRow(tableRow, header, context);
-      if ('skipReason' in rowResult) {
-        result.skippedRows.push(createSkippedRow(tableRow, rowResult.skipReason));
-        if (rowResult.skipReason === 'title') {
-          context.sectionFormat = parseHeadingFormat(tableRow.cells) ?? context.sectionFormat;
-        }
-      } else if ('errors' in rowResult) {
-        result.errors.push(...rowResult.errors);
-      } else {
-        const { row } = rowResult;
-        if (row.omittedCells.length > 0) result.recoverableRowCount += 1;
-        if (row.omittedCells.length === 0 || options.omitsInvalidValues) result.rows.push(row);
-        else result.errors.push(...row.omittedCells);
+      const purchaseHeaders = listPurchaseHeaders(header, formatColumns, tableRow.cells);
+      if (purchaseHeaders.length === 0) addRowResult(tableRow, { skipReason: 'zeroQuantity' });
+      for (const purchaseHeader of purchaseHeaders) {
+        addRowResult(tableRow, parseFilmRow(tableRow, purchaseHeader, context));
       }
     }
   }

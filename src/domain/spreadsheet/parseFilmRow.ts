@@ -27,7 +27,8 @@ export interface RowContext extends Conventions {
   sectionFormat: FilmFormat | null;
 }
 
-type RowResult = { row: FilmRow } | { errors: CellError[] } | { skipReason: SkippedRow['reason'] };
+export type RowResult =
+  { row: FilmRow } | { errors: CellError[] } | { skipReason: SkippedRow['reason'] };
 
 interface OptionalValues extends Pick<FilmRow, 'unitPriceCents' | 'purchasedAt' | 'expiry'> {
   iso: number | null;
@@ -116,7 +117,7 @@ export function parseFilmRow(tableRow: TableRow, header: Header, context: RowCon
   const { iso, ...purchaseValues } = readOptionalValues(optionalReader, header, context);
   const brand = readName(reader, 'brand');
   const film = { brand: isUnknownValue(brand) ? '' : brand, model: readName(reader, 'name'), iso };
-  const cellFormat = reader.readValue('format', parseFormatCell);
+  const cellFormat = header.quantityFormat ?? reader.readValue('format', parseFormatCell);
   const statedFormat = cellFormat ?? parseFilmFormat([film.model]);
   const note = readNote(reader);
   const { stock, assumption } = context.matchStock(film, statedFormat ?? context.sectionFormat);

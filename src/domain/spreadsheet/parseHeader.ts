@@ -1,4 +1,5 @@
 import { foldText, normalizeSearchText } from '../../utils/text';
+import type { FilmFormat } from '../formats';
 import { MAX_NAME_LENGTH } from '../limits';
 import { findCurrencySign } from './cells/currencySigns';
 import {
@@ -12,6 +13,8 @@ export interface Header {
   cells: readonly string[];
   indexByField: Partial<Record<Field, number>>;
   usageIndexes: number[];
+  /** The format that the quantity column counts, in a file with one column per format. */
+  quantityFormat?: FilmFormat;
 }
 
 const FIELD_ENTRIES = Object.entries(HEADER_NAMES_BY_FIELD) as [Field, string[]][];
