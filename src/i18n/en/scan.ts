@@ -9,7 +9,7 @@ export const scan = {
     title: 'Scan expiry date',
     instruction: 'Move close to the date',
     hint: 'It is usually on an end flap. Include the words beside it, such as “EXP” or “Process before”.',
-    found: 'Read the expiry as {{expiryMonth}}. Check it before you save.',
+    found: 'The box says {{expiryMonth}}. Check it before you save.',
     notFound: 'No expiry date found.',
     enterManually: 'Enter it myself',
   },

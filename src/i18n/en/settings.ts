@@ -5,7 +5,7 @@ export const settings = {
     explanation: 'One notification for each expiry month, at 09:00.',
     blocked:
       'Notifications are off, so reminders cannot reach you. Expiry badges still show in the Film list.',
-    askable: 'Allow notifications to be reminded before your film expires.',
+    askable: 'Allow notifications to get a reminder before your film expires.',
     allow: 'Allow notifications',
   },
   currency: {

@@ -76,7 +76,7 @@ export const spreadsheet = {
     dateHint: 'Your answer applies to every date like it.',
     uncertainHint: 'Tap a row to choose another film.',
     newStock: 'New custom stock',
-    omittedCell: '{{column}} “{{text}}” left blank',
+    omittedCell: '{{column}}: “{{text}}” left blank',
   },
   options: {
     includesDuplicates: {

@@ -9,7 +9,7 @@ export const backup: ChineseStrings<typeof english> = {
   counts: {
     rolls_other: '{{count}}\u00a0卷胶卷',
     gear_other: '{{count}}\u00a0件器材',
-    customStocks_other: '{{count}}\u00a0个自定义型号',
+    customStocks_other: '{{count}}\u00a0款自定义胶卷',
     frames_other: '{{count}}\u00a0条拍摄记录',
     separator: '、',
     none: '没有记录',
@@ -50,11 +50,11 @@ export const backup: ChineseStrings<typeof english> = {
     merged: '备份已合并',
     restored: '备份已恢复',
   },
-  lists: { rolls: '胶卷', gear: '器材', customStocks: '自定义型号' },
+  lists: { rolls: '胶卷', gear: '器材', customStocks: '自定义胶卷' },
   records: {
     rolls: '第 {{number}} 卷胶卷',
     gear: '第 {{number}} 件器材',
-    customStocks: '第 {{number}} 个自定义型号',
+    customStocks: '第 {{number}} 款自定义胶卷',
     frames: '第 {{number}} 条拍摄记录',
   },
   violations: {

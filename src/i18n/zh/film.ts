@@ -63,7 +63,7 @@ export const film: ChineseStrings<typeof english> = {
     },
   },
   selection: {
-    title: '已选 {{total}}',
+    title: '已选 {{total}} 项',
     select: '选择',
     clear: '取消选择',
     changeStorage: '更改存放位置',
@@ -88,7 +88,7 @@ export const film: ChineseStrings<typeof english> = {
     search: '品牌或型号',
     buyAgain: '再次购买',
     buyStockAgain: '再次购买 {{name}}',
-    yourStocks: '我的自定义',
+    yourStocks: '我的自定义胶卷',
     addNamedCustom: '将“{{name}}”添加为自定义胶卷',
     noResultsTitle: '没有找到这款胶卷',
     noResultsMessage: '检查一下拼写，或把它添加为自定义胶卷。',

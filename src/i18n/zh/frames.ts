@@ -22,7 +22,7 @@ export const frames: ChineseStrings<typeof english> = {
   shutter: '快门',
   note: '备注',
   notePlaceholder: '题材、地点、滤镜',
-  stopSize: '刻度',
+  stopSize: '档位',
   fullStops: '整档',
   thirdStops: '1/3 档',
 };

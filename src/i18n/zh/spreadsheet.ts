@@ -66,7 +66,7 @@ export const spreadsheet: ChineseStrings<typeof english> = {
     dateQuestion: '{{text}} 是哪一天？',
     dateHint: '同样写法的日期都按这个顺序读取。',
     uncertainHint: '点按一行即可更换型号。',
-    newStock: '新建自定义型号',
+    newStock: '新建自定义胶卷',
     omittedCell: '{{column}}“{{text}}”已留空',
   },
   options: {

@@ -17,7 +17,7 @@ export const tools: ChineseStrings<typeof english> = {
     settingsFailed: '未能打开设置，请从主屏幕打开。',
     notAsked: {
       title: '此工具需要使用相机',
-      message: '照片只在手机上处理，用完即删，不会上传。',
+      message: '照片在本机处理，用完即删，不会上传。',
     },
     denied: {
       title: '相机权限已关闭',
