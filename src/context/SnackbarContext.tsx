@@ -3,6 +3,7 @@ import {
   createContext,
   use,
   useCallback,
+  useEffect,
   useMemo,
   useState,
   type PropsWithChildren,
@@ -17,6 +18,7 @@ export type { SnackbarAction };
 interface SnackbarControls {
   showSnackbar: (message: string, actions?: SnackbarAction[]) => void;
   setBottomOffset: (offset: number) => void;
+  setSheetOffset: (offset: number | null) => void;
 }
 
 interface SnackbarContent {
@@ -31,6 +33,7 @@ const SnackbarHeightContext = createContext(0);
 export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
   const [content, setContent] = useState<SnackbarContent | null>(null);
   const [bottomOffset, setBottomOffset] = useState(0);
+  const [sheetOffset, setSheetOffset] = useState<number | null>(null);
   const [height, setHeight] = useState(0);
 
   const controls = useMemo<SnackbarControls>(
@@ -38,6 +41,7 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
       showSnackbar: (message, actions = []) =>
         setContent((previous) => ({ key: (previous?.key ?? 0) + 1, message, actions })),
       setBottomOffset,
+      setSheetOffset,
     }),
     [],
   );
@@ -51,7 +55,7 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
           key={content.key}
           message={content.message}
           actions={content.actions}
-          bottomOffset={bottomOffset}
+          bottomOffset={sheetOffset ?? bottomOffset}
           onHeightChange={setHeight}
           onDismiss={hideSnackbar}
         />
@@ -73,4 +77,14 @@ export function useSnackbarHeight(): number {
 export function useSnackbarOffset(offset: number): void {
   const { setBottomOffset } = useRequiredContext(SnackbarContext, 'SnackbarContext');
   useFocusEffect(useCallback(() => setBottomOffset(offset), [offset, setBottomOffset]));
+}
+
+/** Overrides the screen's offset unless `offset` is null, so that a sheet's button stays visible. */
+export function useSheetSnackbarOffset(offset: number | null): void {
+  const { setSheetOffset } = useRequiredContext(SnackbarContext, 'SnackbarContext');
+  useEffect(() => {
+    if (offset === null) return undefined;
+    setSheetOffset(offset);
+    return () => setSheetOffset(null);
+  }, [offset, setSheetOffset]);
 }

@@ -1,10 +1,16 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBar,
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DecorativeIcon } from '../components/common/DecorativeIcon';
+import { DoubleTapGuard } from '../components/common/DoubleTapGuard';
 import { FilmListScreen } from '../screens/film/FilmListScreen';
 import { spacing } from '../styles/metrics';
 import { useAppTheme } from '../styles/theme';
@@ -33,6 +39,16 @@ function TabIcon({ tab, isActive }: { tab: keyof TabParams; isActive: boolean })
   );
 }
 
+/** The tab bar appears where a closing form had its Save button. */
+function GuardedTabBar(props: BottomTabBarProps): ReactNode {
+  const isFocused = useIsFocused();
+  return (
+    <DoubleTapGuard content={isFocused} isInitiallySettled>
+      <BottomTabBar {...props} />
+    </DoubleTapGuard>
+  );
+}
+
 export function BottomTabs(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
@@ -40,6 +56,7 @@ export function BottomTabs(): ReactNode {
 
   return (
     <Tabs.Navigator
+      tabBar={(props) => <GuardedTabBar {...props} />}
       screenOptions={({ route }) => ({
         headerShown: false,
         title: t(`tabs.${route.name}`),

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button, Text } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 const MESSAGE_DURATION_MS = 5_000;
 const ACTION_DURATION_MS = 8_000;
@@ -59,7 +60,7 @@ export function AppSnackbar({
       >
         {message}
       </Text>
-      <View style={styles.actions}>
+      <DoubleTapGuard style={styles.actions}>
         {actions.map(({ label, onPress }) => (
           <Button
             key={label}
@@ -74,7 +75,7 @@ export function AppSnackbar({
             {label}
           </Button>
         ))}
-      </View>
+      </DoubleTapGuard>
     </Animated.View>
   );
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -8,8 +8,11 @@ import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useModalOverlay } from '../../context/OverlayContext';
+import { useSheetSnackbarOffset } from '../../context/SnackbarContext';
+import { useIsSettled } from '../../hooks/useIsSettled';
 import { MIN_TOUCH_SIZE, radius, SCREEN_MARGIN, spacing } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 const ENTER_DURATION_MS = 200;
 
@@ -35,7 +38,10 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
   // A tapped reminder or a snackbar action can open another screen.
   const isVisible = useIsFocused();
+  const isSettled = useIsSettled();
+  const [footerHeight, setFooterHeight] = useState(0);
   useModalOverlay(isVisible);
+  useSheetSnackbarOffset(isVisible && footer ? footerHeight + insets.bottom : null);
 
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -63,7 +69,7 @@ export function BottomSheet({
         >
           <Pressable
             aria-hidden
-            onPress={onDismiss}
+            onPress={isSettled ? onDismiss : undefined}
             style={[styles.fill, { minHeight: insets.top + spacing.xl }]}
           />
           <Animated.View
@@ -93,7 +99,11 @@ export function BottomSheet({
             >
               {children}
             </ScrollView>
-            {footer ? <View style={styles.content}>{footer}</View> : null}
+            {footer ? (
+              <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+                <DoubleTapGuard style={styles.content}>{footer}</DoubleTapGuard>
+              </View>
+            ) : null}
           </Animated.View>
         </KeyboardAvoidingView>
       </View>

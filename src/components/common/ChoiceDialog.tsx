@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog, Text } from 'react-native-paper';
 
+import { useIsSettled } from '../../hooks/useIsSettled';
 import { radius, spacing } from '../../styles/metrics';
 import { AppButton } from './AppButton';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { SecondaryText } from './SecondaryText';
 
 const MAX_HEIGHT_RATIO = 0.8;
@@ -24,17 +26,24 @@ interface ChoiceDialogProps<Value> {
 export function ChoiceDialog<Value>({ content, onChoose }: ChoiceDialogProps<Value>): ReactNode {
   const { t } = useTranslation();
   const { title, message, choices, cancelLabel = t('common.cancel') } = content;
+  const isSettled = useIsSettled();
   // On iOS, Paper's Surface resolves a percentage against its own height.
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
 
   return (
-    <Dialog visible onDismiss={() => onChoose(null)} style={[styles.dialog, { maxHeight }]}>
+    <Dialog
+      visible
+      dismissable={isSettled}
+      dismissableBackButton
+      onDismiss={() => onChoose(null)}
+      style={[styles.dialog, { maxHeight }]}
+    >
       <ScrollView testID="dialog" style={styles.scrollView} contentContainerStyle={styles.content}>
-        <Text role="heading" variant="headlineSmall">
+        <Text role="heading" variant="headlineSmall" numberOfLines={4}>
           {title}
         </Text>
         <SecondaryText variant="bodyMedium">{message}</SecondaryText>
-        <View style={choices.length > 1 ? styles.stackedActions : styles.actions}>
+        <DoubleTapGuard style={choices.length > 1 ? styles.stackedActions : styles.actions}>
           <AppButton variant="text" label={cancelLabel} onPress={() => onChoose(null)} />
           {choices.map(({ value, label, isDestructive }) => (
             <AppButton
@@ -45,7 +54,7 @@ export function ChoiceDialog<Value>({ content, onChoose }: ChoiceDialogProps<Val
               onPress={() => onChoose(value)}
             />
           ))}
-        </View>
+        </DoubleTapGuard>
       </ScrollView>
     </Dialog>
   );

@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { use, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -11,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSnackbarOffset } from '../../context/SnackbarContext';
 import { SCREEN_MARGIN, spacing } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 interface ScreenProps extends PropsWithChildren {
   header: ReactNode;
@@ -23,6 +25,7 @@ interface ScreenProps extends PropsWithChildren {
 export function Screen({ header, footer, isScrollable = false, children }: ScreenProps): ReactNode {
   const { colors } = useAppTheme();
   const tabBarHeight = use(BottomTabBarHeightContext);
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
 
@@ -63,7 +66,9 @@ export function Screen({ header, footer, isScrollable = false, children }: Scree
               },
             ]}
           >
-            {footer}
+            <DoubleTapGuard content={isFocused} style={styles.actions}>
+              {footer}
+            </DoubleTapGuard>
           </View>
         </KeyboardStickyView>
       ) : null}
@@ -82,7 +87,7 @@ const styles = StyleSheet.create({
   footer: {
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: spacing.md,
-    gap: spacing.sm,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
+  actions: { gap: spacing.sm },
 });

@@ -1,12 +1,12 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DOUBLE_TAP_INTERVAL_MS } from '../../components/common/DoubleTapGuard';
 import type { FrameExposure } from '../../domain/frames/frame';
 import { deleteFrame, logFrame } from '../../store/frameThunks';
 import { useAppStore } from '../../store/hooks';
 import { selectRollById } from '../../store/selectors';
 import { useActionRunner } from '../useActionRunner';
+import { DOUBLE_TAP_INTERVAL_MS } from '../useIsSettled';
 import { useShowUndo } from '../useShowUndo';
 import { useFinishRoll } from './useFinishRoll';
 
