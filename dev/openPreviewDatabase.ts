@@ -40,5 +40,7 @@ export async function openPreviewDatabase(
     return connection;
   }
   await seedDatabase(connection, createScenarioRecords(scenario, createDefaultSettings(locale)));
+  if (failure === 'unreadable-frames')
+    return injectFailures(connection, (sql) => sql.startsWith('SELECT * FROM frames'));
   return failure === 'full' ? injectFailures(connection, isWriteStatement) : connection;
 }
