@@ -1,15 +1,10 @@
 import type { ReactNode } from 'react';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { COMPACT_FONT_SCALE, NARROW_SCREEN_WIDTH } from '../../styles/metrics';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { COMPACT_FONT_SCALE } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { SecondaryText } from '../common/SecondaryText';
 
@@ -27,8 +22,7 @@ interface ReadoutFigureProps {
 /** A large figure under its label. */
 export function ReadoutFigure({ label, value, color, style }: ReadoutFigureProps): ReactNode {
   const { colors, fonts } = useAppTheme();
-  const { width } = useWindowDimensions();
-  const font = width < NARROW_SCREEN_WIDTH ? fonts.displayMedium : fonts.displayLarge;
+  const font = useIsNarrowScreen() ? fonts.displayMedium : fonts.displayLarge;
   const text = value ?? '—';
   const isShortNumber = /\d/.test(text) && text.length <= MAX_CHARACTERS_AT_FULL_SIZE;
   const scale = isShortNumber ? 1 : REDUCED_SCALE;

@@ -10,7 +10,7 @@ export function Badge({ label, tone = 'neutral' }: { label: string; tone?: Tone 
   const { background, text } = getToneColors(useAppTheme().colors, tone);
   return (
     <View style={[styles.badge, { backgroundColor: background }]}>
-      <Text variant="labelMedium" style={{ color: text }}>
+      <Text variant="labelMedium" numberOfLines={2} style={{ color: text }}>
         {label}
       </Text>
     </View>

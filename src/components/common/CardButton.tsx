@@ -7,18 +7,22 @@ import { useAppTheme } from '../../styles/theme';
 
 interface CardButtonProps {
   label: string;
-  /** Follows `label` for screen readers, since a list repeats the same button. */
-  itemName?: string;
+  /** Names the item for screen readers, since a list repeats the same button. */
+  accessibilityLabel?: string;
   onPress: () => void;
 }
 
 /** The small tonal button of a list card. Unlike Paper's Button, it has no animated surface. */
-export function CardButton({ label, itemName, onPress }: CardButtonProps): ReactNode {
+export function CardButton({
+  label,
+  accessibilityLabel = label,
+  onPress,
+}: CardButtonProps): ReactNode {
   const { colors } = useAppTheme();
   return (
     <Pressable
       role="button"
-      aria-label={itemName ? `${label} ${itemName}` : label}
+      aria-label={accessibilityLabel}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >

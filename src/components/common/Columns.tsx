@@ -3,12 +3,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../styles/metrics';
 
-const MIN_COLUMN_WIDTH = 132;
+const DEFAULT_MIN_COLUMN_WIDTH = 132;
 
-/** Lays out fields or buttons in equal columns, and stacks them when large text needs the width. */
-export function Columns({ children }: PropsWithChildren): ReactNode {
+/** Lays out fields or buttons in equal columns, and stacks them when the width is insufficient. */
+export function Columns({
+  minColumnWidth = DEFAULT_MIN_COLUMN_WIDTH,
+  children,
+}: PropsWithChildren<{ minColumnWidth?: number }>): ReactNode {
   const { fontScale } = useWindowDimensions();
-  const columnStyle = [styles.column, { flexBasis: MIN_COLUMN_WIDTH * fontScale }];
+  const columnStyle = [styles.column, { flexBasis: minColumnWidth * fontScale }];
   return (
     <View style={styles.row}>
       {Children.map(children, (child) => child && <View style={columnStyle}>{child}</View>)}

@@ -6,10 +6,31 @@ import { spacing } from '../../styles/metrics';
 import { Card } from './Card';
 import { SecondaryText } from './SecondaryText';
 
+const MAX_INLINE_VALUE_LENGTH = 60;
+
 export interface DetailRow {
   label: string;
   /** A row with an empty or null value is left out. */
   value: string | null;
+}
+
+/** A long value, such as a note, reads as a paragraph below its label. */
+function LabeledValue({ label, value }: DetailRow): ReactNode {
+  const isInline = (value ?? '').length <= MAX_INLINE_VALUE_LENGTH;
+  return (
+    <View
+      accessible
+      aria-label={`${label}: ${value}`}
+      style={[styles.row, isInline && styles.inlineRow]}
+    >
+      <SecondaryText variant="bodyMedium" style={isInline && styles.inlineLabel}>
+        {label}
+      </SecondaryText>
+      <Text variant={isInline ? 'titleSmall' : 'bodyMedium'} style={isInline && styles.inlineValue}>
+        {value}
+      </Text>
+    </View>
+  );
 }
 
 /** A card of labels and values. */
@@ -22,14 +43,7 @@ export function DetailRows({ rows }: { rows: DetailRow[] }): ReactNode {
       {visibleRows.map(({ label, value }, index) => (
         <Fragment key={label}>
           {index > 0 && <Divider />}
-          <View accessible aria-label={`${label}: ${value}`} style={styles.row}>
-            <SecondaryText variant="bodyMedium" style={styles.label}>
-              {label}
-            </SecondaryText>
-            <Text variant="titleSmall" style={styles.value}>
-              {value}
-            </Text>
-          </View>
+          <LabeledValue label={label} value={value} />
         </Fragment>
       ))}
     </Card>
@@ -38,7 +52,8 @@ export function DetailRows({ rows }: { rows: DetailRow[] }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-  row: { flexDirection: 'row', gap: spacing.lg, paddingVertical: 10 },
-  label: { maxWidth: '55%' },
-  value: { flex: 1, textAlign: 'right' },
+  row: { gap: spacing.xs, paddingVertical: 10 },
+  inlineRow: { flexDirection: 'row', gap: spacing.lg },
+  inlineLabel: { maxWidth: '55%' },
+  inlineValue: { flex: 1, textAlign: 'right' },
 });

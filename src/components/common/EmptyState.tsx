@@ -19,6 +19,8 @@ interface EmptyStateProps {
   message: string;
   action?: EmptyStateAction;
   secondaryAction?: EmptyStateAction;
+  /** Omits the illustration on a short screen, where it would push the actions out of view. */
+  isBelowToolbar?: boolean;
 }
 
 /** An empty, no-results, error or permission state. It fills its parent. */
@@ -28,15 +30,18 @@ export function EmptyState({
   message,
   action,
   secondaryAction,
+  isBelowToolbar = false,
 }: EmptyStateProps): ReactNode {
-  const { height } = useWindowDimensions();
+  const isShort = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      <Illustration name={illustration} size={height < SHORT_SCREEN_HEIGHT ? 112 : 170} />
+      {!(isShort && isBelowToolbar) && (
+        <Illustration name={illustration} size={isShort ? 112 : 170} />
+      )}
       <Text role="heading" variant="headlineSmall" style={styles.text}>
         {title}
       </Text>

@@ -14,6 +14,8 @@ interface ItemCardProps extends AccessibilityProps {
   title: string;
   subtitle?: string;
   badges?: ReactNode;
+  /** Moves `badges` below the cover, where they have more width. */
+  hasBadgeRow?: boolean;
   /** A figure or an icon; part of the pressable area. */
   trailing?: ReactNode;
   /** A button. It is a sibling of the pressable area, so that screen readers reach it. */
@@ -29,6 +31,7 @@ export function ItemCard({
   title,
   subtitle,
   badges,
+  hasBadgeRow = false,
   trailing,
   action,
   isSelected = false,
@@ -38,17 +41,21 @@ export function ItemCard({
 }: ItemCardProps): ReactNode {
   const { colors } = useAppTheme();
 
+  const badgeList = badges ? <View style={styles.badges}>{badges}</View> : null;
   const content = (
     <View style={styles.content}>
-      {cover}
-      <View style={styles.facts}>
-        <Text variant="titleMedium" numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? <SecondaryText numberOfLines={2}>{subtitle}</SecondaryText> : null}
-        {badges ? <View style={styles.badges}>{badges}</View> : null}
+      <View style={styles.row}>
+        {cover}
+        <View style={styles.facts}>
+          <Text variant="titleMedium" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? <SecondaryText numberOfLines={2}>{subtitle}</SecondaryText> : null}
+          {!hasBadgeRow && badgeList}
+        </View>
+        {trailing}
       </View>
-      {trailing}
+      {hasBadgeRow && badgeList}
     </View>
   );
 
@@ -75,7 +82,8 @@ export function ItemCard({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
   main: { flex: 1 },
-  content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: CARD_PADDING },
+  content: { gap: spacing.xs, padding: CARD_PADDING },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   facts: { flex: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
   action: { paddingRight: CARD_PADDING },

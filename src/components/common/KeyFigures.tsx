@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
-import { COMPACT_FONT_SCALE, SCREEN_MARGIN, spacing } from '../../styles/metrics';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { COMPACT_FONT_SCALE, spacing } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 
 const MAX_CHARACTERS_AT_FULL_SIZE = 15;
@@ -14,20 +15,16 @@ export interface KeyFigure {
   onPress?: () => void;
 }
 
-/** A tab's figures, inside its `AppBar`. */
+/** A tab's figures, inside its `AppBar`. They wrap when they do not fit one line. */
 export function KeyFigures({ figures }: { figures: KeyFigure[] }): ReactNode {
   const { colors } = useAppTheme();
   const characterCount = figures.reduce((sum, figure) => sum + figure.value.length, 0);
-  const variant = characterCount > MAX_CHARACTERS_AT_FULL_SIZE ? 'headlineLarge' : 'displaySmall';
+  const isNarrow = useIsNarrowScreen();
+  const variant =
+    isNarrow || characterCount > MAX_CHARACTERS_AT_FULL_SIZE ? 'headlineLarge' : 'displaySmall';
 
   return (
-    <ScrollView
-      horizontal
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.row}
-    >
+    <View style={[styles.row, isNarrow && figures.length > 2 && styles.narrowRow]}>
       {figures.map(({ label, value, onPress }) => {
         const content = (
           <View>
@@ -40,6 +37,7 @@ export function KeyFigures({ figures }: { figures: KeyFigure[] }): ReactNode {
             </Text>
             <Text
               variant="labelSmall"
+              numberOfLines={2}
               maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               style={[styles.label, { color: colors.appBarLabel }]}
             >
@@ -54,21 +52,23 @@ export function KeyFigures({ figures }: { figures: KeyFigure[] }): ReactNode {
             role="button"
             aria-label={accessibilityLabel}
             onPress={onPress}
+            style={styles.figure}
           >
             {content}
           </TouchableRipple>
         ) : (
-          <View key={label} accessible aria-label={accessibilityLabel}>
+          <View key={label} accessible aria-label={accessibilityLabel} style={styles.figure}>
             {content}
           </View>
         );
       })}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { marginHorizontal: -SCREEN_MARGIN },
-  row: { gap: spacing.lg + spacing.xs, paddingHorizontal: SCREEN_MARGIN },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg + spacing.xs },
+  narrowRow: { columnGap: spacing.md, justifyContent: 'space-between' },
+  figure: { maxWidth: '100%' },
   label: { textTransform: 'uppercase' },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
-import { spacing } from '../../styles/metrics';
+import { MIN_TOUCH_SIZE, spacing } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { DecorativeIcon } from './DecorativeIcon';
 import { SecondaryText } from './SecondaryText';
@@ -16,6 +16,8 @@ interface ListRowProps extends AccessibilityProps {
   /** A chevron by default; null for none. */
   trailing?: ReactNode;
   isDestructive?: boolean;
+  /** Reduces the height, for a menu. */
+  isDense?: boolean;
   onPress: () => void;
 }
 
@@ -27,13 +29,14 @@ export function ListRow({
   value,
   trailing = <DecorativeIcon name="chevron-right" size={22} />,
   isDestructive = false,
+  isDense = false,
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
   const { colors } = useAppTheme();
   return (
     <TouchableRipple role="button" onPress={() => onPress()} {...accessibilityProps}>
-      <View style={styles.row}>
+      <View style={[styles.row, isDense && styles.denseRow]}>
         {icon !== undefined && (
           <DecorativeIcon name={icon} color={isDestructive ? colors.error : colors.primary} />
         )}
@@ -63,6 +66,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  denseRow: { minHeight: MIN_TOUCH_SIZE },
   text: { flex: 1 },
   value: { maxWidth: '40%', textAlign: 'right' },
 });

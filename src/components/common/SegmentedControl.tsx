@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import type { Option } from './Option';
 
 const TRACK_PADDING = 3;
+const MAX_NARROW_CHARACTER_COUNT = 32;
 
 interface SegmentedControlProps<Value> {
   /** Names the group for screen readers. */
@@ -24,6 +26,8 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useAppTheme();
+  const characterCount = options.reduce((sum, option) => sum + option.label.length, 0);
+  const isCondensed = useIsNarrowScreen() && characterCount > MAX_NARROW_CHARACTER_COUNT;
   const thumbStyle = {
     backgroundColor: colors.surface,
     boxShadow: `0 1px 2px ${colors.cardShadow}`,
@@ -58,7 +62,7 @@ export function SegmentedControl<Value>({
                   variant={isSelected ? 'labelLarge' : 'titleSmall'}
                   maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                   style={[
-                    styles.label,
+                    isCondensed ? styles.condensedLabel : styles.label,
                     { color: isSelected ? colors.primary : colors.onSurfaceVariant },
                   ]}
                 >
@@ -91,4 +95,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   label: { fontSize: 13 },
+  condensedLabel: { fontSize: 12 },
 });

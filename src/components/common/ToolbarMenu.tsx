@@ -55,7 +55,7 @@ export function ToolbarMenu({ icon, label, sections }: ToolbarMenuProps): ReactN
       // Edge to edge, the measured anchor position includes the status bar already.
       statusBarHeight={0}
       overlayAccessibilityLabel={t('common.close')}
-      contentStyle={styles.menu}
+      contentStyle={[styles.menu, { borderColor: colors.outlineVariant }]}
     >
       {sections.map(({ title, items }, sectionIndex) => (
         <Fragment key={sectionIndex}>
@@ -69,6 +69,7 @@ export function ToolbarMenu({ icon, label, sections }: ToolbarMenuProps): ReactN
             <ListRow
               key={item.label}
               role="menuitem"
+              isDense
               aria-selected={item.isChecked}
               title={item.label}
               icon={item.icon}
@@ -89,6 +90,6 @@ export function ToolbarMenu({ icon, label, sections }: ToolbarMenuProps): ReactN
 
 const styles = StyleSheet.create({
   button: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, borderRadius: radius.pill, margin: 0 },
-  menu: { width: 256, borderRadius: radius.card },
+  menu: { width: 240, borderWidth: StyleSheet.hairlineWidth, borderRadius: radius.card },
   title: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Roll } from '../../domain/rolls/roll';
 import { useNextStep } from '../../hooks/film/useNextStep';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { formatIso } from '../../i18n/filmText';
 import { useAppSelector } from '../../store/hooks';
 import { selectStock } from '../../store/selectors';
@@ -12,6 +13,9 @@ import { CardButton } from '../common/CardButton';
 import { ItemCard } from '../common/ItemCard';
 import { CountedCover } from './CountedCover';
 import { RollBadges } from './RollBadges';
+
+/** The characters that fit beside the button. Beyond that, the location gets its own line. */
+const MAX_LINE_LENGTHS = { narrow: 22, regular: 25 };
 
 interface RollCardProps extends Partial<ComponentProps<typeof ItemCard>> {
   roll: Roll;
@@ -34,20 +38,27 @@ export function RollCard({
   const navigation = useNavigation();
   const stock = useAppSelector((state) => selectStock(state, roll.stockId));
   const nextStep = useNextStep(roll);
+  const isNarrow = useIsNarrowScreen();
 
   const location = roll.stage === 'in_stock' ? roll.note : !isCameraHidden && roll.cameraName;
+  const filmFacts = joinFacts([formatIso(stock.iso), t(`filmFormats.${roll.format}`)]);
+  const hasButton = !isStatic && nextStep !== null;
+  const facts = joinFacts([filmFacts, location]);
+  const maxLineLength = MAX_LINE_LENGTHS[isNarrow ? 'narrow' : 'regular'];
+  const isLocationWrapped = hasButton && Boolean(location) && facts.length > maxLineLength;
+
   return (
     <ItemCard
-      cover={<CountedCover stock={stock} size={64} count={count} />}
+      cover={<CountedCover stock={stock} size={isNarrow ? 48 : 64} count={count} />}
       title={stock.name}
-      subtitle={joinFacts([formatIso(stock.iso), t(`filmFormats.${roll.format}`), location])}
+      subtitle={isLocationWrapped ? `${filmFacts}\n${location}` : facts}
       badges={<RollBadges roll={roll} />}
+      hasBadgeRow={isNarrow && hasButton}
       action={
-        !isStatic &&
-        nextStep && (
+        hasButton && (
           <CardButton
             label={t(`film.cardActions.${nextStep.step}`)}
-            itemName={stock.name}
+            accessibilityLabel={`${t(`film.cardActions.${nextStep.step}`)} ${stock.name}`}
             onPress={nextStep.startStep}
           />
         )

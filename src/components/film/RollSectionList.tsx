@@ -21,12 +21,15 @@ interface RollSectionListProps {
   selection: RollSelection;
   /** Shown when no roll passes `filters`. */
   noResults: ReactNode;
+  /** Floats above the cards. It is omitted with `noResults`, whose text it would cover. */
+  floatingButton: ReactNode;
 }
 
 export function RollSectionList({
   filters,
   selection,
   noResults,
+  floatingButton,
 }: RollSectionListProps): ReactNode {
   const { t } = useTranslation();
   const { deleteRoll } = useRollGroupActions();
@@ -79,12 +82,15 @@ export function RollSectionList({
 
   if (items.length === 0) return noResults;
   return (
-    <CardList
-      items={items}
-      filterKey={JSON.stringify([filters, rollSectionMode, rollSortOrder])}
-      getKey={(item) => ('groups' in item ? `section:${item.key}` : item[0].id)}
-      getItemType={(item) => ('groups' in item ? 'header' : 'card')}
-      renderItem={renderItem}
-    />
+    <>
+      <CardList
+        items={items}
+        filterKey={JSON.stringify([filters, rollSectionMode, rollSortOrder])}
+        getKey={(item) => ('groups' in item ? `section:${item.key}` : item[0].id)}
+        getItemType={(item) => ('groups' in item ? 'header' : 'card')}
+        renderItem={renderItem}
+      />
+      {floatingButton}
+    </>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { getShortStockName, type Stock } from '../../domain/stocks/stock';
-import { COMPACT_FONT_SCALE, NARROW_SCREEN_WIDTH, spacing } from '../../styles/metrics';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { COMPACT_FONT_SCALE, spacing } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { CountedCover } from './CountedCover';
 
@@ -17,7 +18,7 @@ interface StockHeaderProps {
 /** A film's cover and name, inside the `AppBar` of a detail screen. */
 export function StockHeader({ stock, facts, badges, count = 1 }: StockHeaderProps): ReactNode {
   const { colors } = useAppTheme();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const labelStyle = { color: colors.appBarLabel };
 
   return (
@@ -41,7 +42,11 @@ export function StockHeader({ stock, facts, badges, count = 1 }: StockHeaderProp
         >
           {getShortStockName(stock)}
         </Text>
-        <Text variant="bodyMedium" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={labelStyle}>
+        <Text
+          variant={isNarrow ? 'bodySmall' : 'bodyMedium'}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={labelStyle}
+        >
           {facts}
         </Text>
         {badges ? <View style={styles.badges}>{badges}</View> : null}

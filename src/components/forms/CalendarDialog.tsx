@@ -2,10 +2,12 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
 import { DatePickerModal, en, registerTranslation, zh } from 'react-native-paper-dates';
 
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/selectors';
+import { useAppTheme } from '../../styles/theme';
 import { getCalendarDate } from '../../utils/dates';
 
 registerTranslation('en', en);
@@ -32,6 +34,12 @@ export function CalendarDialog({
   onDismiss,
 }: CalendarDialogProps): ReactNode {
   const { language } = useAppSelector(selectSettings);
+  const theme = useAppTheme();
+  // The month title has 70% opacity, at which the secondary text color fails the contrast minimum.
+  const calendarTheme = {
+    ...theme,
+    colors: { ...theme.colors, onSurfaceVariant: theme.colors.onSurface },
+  };
   // The modal resets its selection whenever it receives a new Date object.
   const initialDate = useMemo(() => parseISO(date ?? maxDate), [date, maxDate]);
   const endDate = endOfDay(parseISO(maxDate));
@@ -39,21 +47,25 @@ export function CalendarDialog({
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <DatePickerModal
-      visible
-      mode="single"
-      locale={language}
-      label={title}
-      date={initialDate}
-      validRange={{ startDate: minDate ? parseISO(minDate) : undefined, endDate }}
-      startYear={FIRST_YEAR}
-      endYear={endDate.getFullYear()}
-      presentationStyle="pageSheet"
-      onDismiss={onDismiss}
-      onConfirm={({ date: selectedDate }) => {
-        onDismiss();
-        if (selectedDate) onChange(getCalendarDate(selectedDate));
-      }}
-    />
+    <ThemeProvider theme={calendarTheme}>
+      <DatePickerModal
+        visible
+        mode="single"
+        locale={language}
+        label={title}
+        date={initialDate}
+        validRange={{ startDate: minDate ? parseISO(minDate) : undefined, endDate }}
+        startYear={FIRST_YEAR}
+        endYear={endDate.getFullYear()}
+        // The text mode reads 25/03/2020 as 3 January 2022, and saves the old date after an error.
+        allowEditing={false}
+        presentationStyle="pageSheet"
+        onDismiss={onDismiss}
+        onConfirm={({ date: selectedDate }) => {
+          onDismiss();
+          if (selectedDate) onChange(getCalendarDate(selectedDate));
+        }}
+      />
+    </ThemeProvider>
   );
 }

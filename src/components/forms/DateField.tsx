@@ -9,6 +9,9 @@ import { CalendarDialog } from './CalendarDialog';
 import { Field, type FormFieldProps } from './Field';
 import { PickerButton } from './PickerButton';
 
+/** The width at which the longest date fits on one line beside the clear button. */
+export const CLEARABLE_DATE_FIELD_WIDTH = 156;
+
 interface DateFieldProps extends FormFieldProps {
   minDate?: string | null;
   /** Today by default. */

@@ -2,13 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Text, TouchableRipple } from 'react-native-paper';
 
-import {
-  COMPACT_FONT_SCALE,
-  CONTROL_HEIGHT,
-  MIN_TOUCH_SIZE,
-  radius,
-  spacing,
-} from '../../styles/metrics';
+import { COMPACT_FONT_SCALE, CONTROL_HEIGHT, MIN_TOUCH_SIZE, radius } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { DecorativeIcon } from '../common/DecorativeIcon';
 
@@ -53,7 +47,7 @@ export function PickerButton({
           >
             {text ?? placeholder}
           </Text>
-          {!action && <DecorativeIcon name={icon} size={22} />}
+          {!action && <DecorativeIcon name={icon} size={20} />}
         </View>
       </TouchableRipple>
       {action && (
@@ -85,7 +79,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: 14,
   },
-  contentWithIcon: { paddingRight: spacing.md },
+  contentWithIcon: { paddingRight: 10 },
   text: { flex: 1, fontSize: 15, lineHeight: 20 },
   action: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, margin: 0 },
 });

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, type TextInputProps } from 'react-native';
+import { TextInput as NativeTextInput, StyleSheet, View, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { COMPACT_FONT_SCALE, CONTROL_HEIGHT, radius, spacing } from '../../styles/metrics';
 import { useAppTheme } from '../../styles/theme';
 import { ChoiceChips } from '../common/ChoiceChips';
+import { SecondaryText } from '../common/SecondaryText';
 import { Field, type FormFieldProps } from './Field';
 
 const MAX_SUGGESTION_COUNT = 8;
@@ -61,7 +62,19 @@ export function TextField({
         error={fieldState.invalid}
         autoCorrect={inputProps.multiline ?? false}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        left={prefix === undefined ? undefined : <TextInput.Affix text={prefix} />}
+        // Paper's TextInput.Affix is invisible while the field is empty.
+        render={(nativeProps) =>
+          prefix === undefined ? (
+            <NativeTextInput {...nativeProps} />
+          ) : (
+            <View style={styles.prefixRow}>
+              <SecondaryText variant="bodyLarge" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+                {prefix}
+              </SecondaryText>
+              <NativeTextInput {...nativeProps} style={[nativeProps.style, styles.prefixedInput]} />
+            </View>
+          )
+        }
         outlineStyle={styles.outline}
         contentStyle={inputProps.multiline && styles.multilineContent}
         style={[!inputProps.multiline && styles.singleLine, { backgroundColor: colors.surface }]}
@@ -73,6 +86,8 @@ export function TextField({
 
 const styles = StyleSheet.create({
   outline: { borderRadius: radius.control },
+  prefixRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg },
+  prefixedInput: { flex: 1, minWidth: 0, paddingHorizontal: 6 },
   singleLine: { height: CONTROL_HEIGHT },
   multilineContent: { minHeight: 84, paddingTop: spacing.md, paddingBottom: spacing.md },
 });

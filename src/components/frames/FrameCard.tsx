@@ -6,6 +6,7 @@ import { Text } from 'react-native-paper';
 
 import { formatAperture, formatShutter } from '../../domain/exposure/exposureScales';
 import type { Frame } from '../../domain/frames/frame';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { formatCalendarDate } from '../../i18n/dateFormats';
 import { useAppSelector } from '../../store/hooks';
 import { selectGearById, selectSettings } from '../../store/selectors';
@@ -20,6 +21,7 @@ export function FrameCard({ frame }: { frame: Frame }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
   const { language } = useAppSelector(selectSettings);
   const lens = useAppSelector((state) => selectGearById(state, lensId));
   const settings = joinFacts([
@@ -49,7 +51,7 @@ export function FrameCard({ frame }: { frame: Frame }): ReactNode {
           </Text>
         )
       }
-      trailing={<DecorativeIcon name="chevron-right" />}
+      trailing={!isNarrow && <DecorativeIcon name="chevron-right" />}
       onPress={() => navigation.navigate('EditFrame', { rollId, frameNumber })}
     />
   );

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import type { FrameExposure } from '../../domain/frames/frame';
-import { ChoiceChips } from '../common/ChoiceChips';
-import { Field } from '../forms/Field';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { ChipGrid } from '../forms/ChipGrid';
 
 interface StopFieldProps {
   name: keyof FrameExposure;
@@ -22,6 +22,7 @@ export function StopField({
   showsThirdStops,
 }: StopFieldProps): ReactNode {
   const { field } = useController<FrameExposure>({ name });
+  const isNarrow = useIsNarrowScreen();
   // Labels are compared, because a stored 1/250 s and the exact 1/256 s are the same stop.
   const selectedLabel = field.value === null ? null : formatValue(field.value);
   const options = stops
@@ -30,12 +31,12 @@ export function StopField({
   const selectedValue = options.find((stop) => stop.label === selectedLabel)?.value;
 
   return (
-    <Field label={label}>
-      <ChoiceChips
-        options={options}
-        selectedValues={[selectedValue]}
-        onPress={(value) => field.onChange(value === selectedValue ? null : value)}
-      />
-    </Field>
+    <ChipGrid
+      label={label}
+      columnCount={isNarrow ? 4 : 5}
+      options={options}
+      selectedValues={[selectedValue]}
+      onPress={(value) => field.onChange(value === selectedValue ? null : value)}
+    />
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { selectGearSuggestions } from '../../store/gearSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { Columns } from '../common/Columns';
-import { DateField } from '../forms/DateField';
+import { CLEARABLE_DATE_FIELD_WIDTH, DateField } from '../forms/DateField';
 import { PriceField } from '../forms/PriceField';
 import { TextField } from '../forms/TextField';
 
@@ -13,7 +13,7 @@ export function GearPurchaseFields(): ReactNode {
   const { channels } = useAppSelector(selectGearSuggestions);
   return (
     <>
-      <Columns>
+      <Columns minColumnWidth={CLEARABLE_DATE_FIELD_WIDTH}>
         <PriceField name="purchasePriceCents" label={t('gear.fields.purchasePrice')} />
         <DateField name="purchasedAt" label={t('gear.fields.purchasedAt')} isClearable />
       </Columns>

@@ -22,6 +22,7 @@ function NoMatches({ list }: { list: GearList }): ReactNode {
 
   return (
     <EmptyState
+      isBelowToolbar
       illustration="search"
       title={t('gear.list.noResultsTitle')}
       message={t('gear.list.noResultsMessage')}
@@ -41,6 +42,7 @@ export function GearResults({ list, onAdd }: { list: GearList; onAdd: () => void
   if (items.length === 0) {
     return (
       <EmptyState
+        isBelowToolbar
         illustration="gear"
         title={t(`gear.list.emptyTypes.${type}.title`)}
         message={t(`gear.list.emptyTypes.${type}.message`)}

@@ -8,14 +8,10 @@ import { currencySchema } from '../../domain/fieldSchemas';
 import { useCurrencyChange } from '../../hooks/settings/useCurrencyChange';
 import { AppButton } from '../common/AppButton';
 import { BottomSheet } from '../common/BottomSheet';
-import { ChoiceChips } from '../common/ChoiceChips';
-import { Field } from '../forms/Field';
+import { ChipGrid } from '../forms/ChipGrid';
 import { TextField } from '../forms/TextField';
 
-const SYMBOL_ROWS = [
-  ['¥', '$', '€', '£', '₩'],
-  ['HK$', 'NT$', 'A$', 'C$', 'CHF'],
-];
+const COMMON_SYMBOLS = ['¥', '$', '€', '£', '₩', 'HK$', 'NT$', 'A$', 'C$', 'CHF'];
 
 const currencyFormSchema = z.object({ symbol: currencySchema });
 
@@ -39,17 +35,13 @@ export function CurrencySheet({ currency, onDismiss }: CurrencySheetProps): Reac
       footer={<AppButton label={t('common.save')} onPress={submitForm} />}
       onDismiss={onDismiss}
     >
-      <Field label={t('settings.currency.common')}>
-        {SYMBOL_ROWS.map((symbols) => (
-          <ChoiceChips
-            key={symbols[0]}
-            layout="fill"
-            options={symbols.map((symbol) => ({ value: symbol, label: symbol }))}
-            selectedValues={[currency]}
-            onPress={changeCurrency}
-          />
-        ))}
-      </Field>
+      <ChipGrid
+        label={t('settings.currency.common')}
+        columnCount={5}
+        options={COMMON_SYMBOLS.map((symbol) => ({ value: symbol, label: symbol }))}
+        selectedValues={[currency]}
+        onPress={changeCurrency}
+      />
       <FormProvider {...form}>
         <TextField
           name="symbol"

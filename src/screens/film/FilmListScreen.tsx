@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -12,6 +12,7 @@ import { NoRollResults } from '../../components/film/NoRollResults';
 import { RollSectionList } from '../../components/film/RollSectionList';
 import { SelectionAppBar } from '../../components/film/SelectionAppBar';
 import { StockFigures } from '../../components/film/StockFigures';
+import { ROLL_STAGES } from '../../domain/rolls/roll';
 import { useRollFilters } from '../../hooks/film/useRollFilters';
 import { useRollSelection } from '../../hooks/film/useRollSelection';
 import type { TabScreenProps } from '../../navigation/types';
@@ -25,6 +26,11 @@ export function FilmListScreen(props: TabScreenProps<'Film'>): ReactNode {
   const filterState = useRollFilters(props);
   const selection = useRollSelection();
   const isSelecting = selection.rolls.length > 0;
+  // Unlike `rolls`, this key stays the same when reminders are stored in the background.
+  const stageCountKey = useMemo(
+    () => ROLL_STAGES.map((stage) => rolls.filter((roll) => roll.stage === stage).length).join(),
+    [rolls],
+  );
 
   const addAction = {
     label: t('film.add.title'),
@@ -65,14 +71,14 @@ export function FilmListScreen(props: TabScreenProps<'Film'>): ReactNode {
       ) : (
         <>
           <FilmListToolbar {...filterState} />
-          <DoubleTapGuard content={rolls} style={styles.list}>
+          <DoubleTapGuard content={stageCountKey} isInitiallySettled style={styles.list}>
             <RollSectionList
               filters={filterState.filters}
               selection={selection}
-              noResults={<NoRollResults {...filterState} />}
+              noResults={<NoRollResults {...filterState} onAdd={addAction.onPress} />}
+              floatingButton={!isSelecting && <AddFab {...addAction} />}
             />
           </DoubleTapGuard>
-          {!isSelecting && <AddFab {...addAction} />}
         </>
       )}
     </Screen>

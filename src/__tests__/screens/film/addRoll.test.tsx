@@ -32,6 +32,33 @@ describe('Add film', () => {
     expect(await readRolls(services)).toHaveLength(1);
   });
 
+  it('shows the currency while the price is empty', async () => {
+    await renderApp();
+
+    await openAddRollForm();
+
+    expect(screen.getByText('$')).toBeVisible();
+  });
+
+  it('offers no typed date in the calendar', async () => {
+    await renderApp();
+    await openAddRollForm();
+
+    await pressButton(/^Bought on:/);
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Type in date')).not.toBeOnTheScreen();
+  });
+
+  it('opens from an empty stage of the Film list', async () => {
+    await renderApp({ rolls: [buildRoll({ stage: 'finished' })] });
+    await pressByRole('radio', 'In stock');
+
+    await pressButton('Add film');
+
+    expect(screen.getByText('Choose a film')).toBeOnTheScreen();
+  });
+
   it('removes the added rolls on Undo', async () => {
     const services = await renderApp();
     await openAddRollForm();

@@ -1,37 +1,15 @@
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_EXPIRY_YEARS_AHEAD, MIN_EXPIRY_YEAR } from '../../../domain/limits';
 import { formatCalendarDate } from '../../../i18n/dateFormats';
 import { useAppSelector } from '../../../store/hooks';
 import { selectSettings, selectToday } from '../../../store/selectors';
-import { splitIntoChunks } from '../../../utils/collections';
 import { formatMonth } from '../../../utils/dates';
 import { listIntegers } from '../../../utils/numbers';
 import { AppButton } from '../../common/AppButton';
 import { BottomSheet } from '../../common/BottomSheet';
-import { ChoiceChips } from '../../common/ChoiceChips';
-import { Field } from '../../forms/Field';
-
-type ChipGridProps<Value> = ComponentProps<typeof ChoiceChips<Value>> & {
-  label: string;
-  columnCount: number;
-};
-
-function ChipGrid<Value>({
-  label,
-  columnCount,
-  options,
-  ...chipProps
-}: ChipGridProps<Value>): ReactNode {
-  return (
-    <Field label={label}>
-      {splitIntoChunks(options, columnCount).map((rowOptions, rowIndex) => (
-        <ChoiceChips key={rowIndex} layout="fill" options={rowOptions} {...chipProps} />
-      ))}
-    </Field>
-  );
-}
+import { ChipGrid } from '../../forms/ChipGrid';
 
 function getDecade(year: number): number {
   return year - (year % 10);

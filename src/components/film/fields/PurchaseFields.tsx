@@ -2,18 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { IconButton } from 'react-native-paper';
 
 import { MAX_QUANTITY_PER_SAVE } from '../../../domain/limits';
 import type { PurchaseFormValues } from '../../../domain/rolls/rollForms';
 import type { Stock } from '../../../domain/stocks/stock';
 import { useRollFormResults } from '../../../hooks/film/useRollFormResults';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { formatFilmType, formatProcess } from '../../../i18n/filmText';
 import type { RollFormRoute } from '../../../navigation/routes/filmRoutes';
 import type { StackScreenProps } from '../../../navigation/types';
+import { MIN_TOUCH_SIZE } from '../../../styles/metrics';
 import { joinFacts } from '../../../utils/text';
 import { AppButton } from '../../common/AppButton';
 import { Columns } from '../../common/Columns';
-import { DateField } from '../../forms/DateField';
+import { CLEARABLE_DATE_FIELD_WIDTH, DateField } from '../../forms/DateField';
 import { PriceField } from '../../forms/PriceField';
 import { StepperField } from '../../forms/StepperField';
 import { StockCard } from '../StockCard';
@@ -42,6 +46,8 @@ export function PurchaseFields({
   const navigation = useNavigation();
   const isSheetFilm = useWatch<PurchaseFormValues>({ name: 'format' }) === 'sheet';
   const returnTo = route.name;
+  const isNarrow = useIsNarrowScreen();
+  const changeStock = (): void => navigation.navigate('FilmPicker', { returnTo });
   useRollFormResults(stock, route.params.expiryMonth);
 
   return (
@@ -50,11 +56,16 @@ export function PurchaseFields({
         stock={stock}
         subtitle={joinFacts([formatFilmType(t, stock), formatProcess(t, stock)])}
         action={
-          <AppButton
-            variant="text"
-            label={t('common.change')}
-            onPress={() => navigation.navigate('FilmPicker', { returnTo })}
-          />
+          isNarrow ? (
+            <IconButton
+              icon="swap-horizontal"
+              accessibilityLabel={t('common.change')}
+              onPress={changeStock}
+              style={styles.changeButton}
+            />
+          ) : (
+            <AppButton variant="text" label={t('common.change')} onPress={changeStock} />
+          )
         }
       />
       <FormatField stock={stock} />
@@ -73,7 +84,7 @@ export function PurchaseFields({
           hint={priceHint}
         />
       </Columns>
-      <Columns>
+      <Columns minColumnWidth={CLEARABLE_DATE_FIELD_WIDTH}>
         <DateField
           name="purchasedAt"
           label={t('film.fields.purchasedAt')}
@@ -86,3 +97,7 @@ export function PurchaseFields({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  changeButton: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, margin: 0 },
+});
