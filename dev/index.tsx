@@ -1,4 +1,5 @@
 import './filterLibraryLogs';
+import './keepCoveredScreenLayout';
 import './polyfillAnnouncements';
 
 import { registerRootComponent } from 'expo';
