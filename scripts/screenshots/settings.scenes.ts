@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 
 import type { AppDriver } from '../../test/e2e/AppDriver';
-import { chooseBackupFile, downloadBackupText } from '../../test/e2e/backupTransfers';
 import fixture from '../../test/fixtures/backup-v1.json';
 import { defineScene } from './scene';
 
@@ -14,8 +13,9 @@ async function openSettings(app: AppDriver, query: string): Promise<void> {
   await app.openTab('Settings');
 }
 
-function importText(app: AppDriver, t: TFunction, text: string): Promise<void> {
-  return chooseBackupFile(app, matchRow(t('backup.import.pick')), text);
+async function importText(app: AppDriver, t: TFunction, text: string): Promise<void> {
+  await app.chooseFile(matchRow(t('backup.import.pick')), 'backup.json', text);
+  await app.page.getByTestId('sheet').waitFor();
 }
 
 /** Returns the backup `text` as another phone would have it, with added, edited and deleted rolls. */
@@ -65,7 +65,7 @@ defineScene('backup', async ({ app, t, captureScreen }) => {
   await captureScreen('settings-notifications-askable');
   await app.pressButton(matchRow(t('backup.title')));
   await captureScreen('backup');
-  const text = await downloadBackupText(app, matchRow(t('backup.export.save')));
+  const text = await app.downloadFile(matchRow(t('backup.export.save')));
   await captureScreen('backup-saved');
   await app.getByText(t('backup.export.saved')).waitFor({ state: 'hidden' });
 

@@ -2,7 +2,6 @@ import type { TFunction } from 'i18next';
 import sharp from 'sharp';
 
 import type { AppDriver } from '../../test/e2e/AppDriver';
-import { pickImage } from '../../test/e2e/pickImage';
 import { drawLongImage } from './drawLongImage';
 import { defineScene } from './scene';
 
@@ -16,19 +15,19 @@ defineScene('split and save', async ({ app, t, captureScreen }) => {
   await openSplitter(app, t);
   await captureScreen('split-empty');
 
-  await pickImage(app, t('split.chooseImage'), await drawLongImage(1000, 5000));
+  await app.chooseFile(t('split.chooseImage'), 'image.png', await drawLongImage(1000, 5000));
   await app.pressByRole('radio', '3');
   await captureScreen('split-tall');
   await app.pressButton(t('split.savePieces', { unsavedCount: 3 }));
   await app.getByRole('button', t('common.done')).waitFor();
   await captureScreen('split-saved');
 
-  await pickImage(app, t('split.newImage'), await drawLongImage(3400, 1000));
+  await app.chooseFile(t('split.newImage'), 'image.png', await drawLongImage(3400, 1000));
   await app.getByRole('button', t('split.savePieces', { unsavedCount: 4 })).waitFor();
   await app.pressByRole('radio', '6');
   await captureScreen('split-wide-fewer-pieces');
 
-  await pickImage(app, t('split.newImage'), await drawLongImage(1000, 2800));
+  await app.chooseFile(t('split.newImage'), 'image.png', await drawLongImage(1000, 2800));
   await app.getByRole('button', t('split.savePieces', { unsavedCount: 2 })).waitFor();
   await app.pressByRole('radio', '3:5');
   await captureScreen('split-ratio-does-not-fit');
@@ -40,13 +39,17 @@ defineScene('split refusals', async ({ app, t, captureScreen }) => {
   });
   await openSplitter(app, t);
 
-  await pickImage(app, t('split.chooseImage'), await drawLongImage(1000, 1200));
+  await app.chooseFile(t('split.chooseImage'), 'image.png', await drawLongImage(1000, 1200));
   await app.getByText(t('split.tooShort.title')).waitFor();
   await captureScreen('split-too-short');
-  await pickImage(app, t('split.chooseAnotherImage'), await largeImage.png().toBuffer());
+  await app.chooseFile(
+    t('split.chooseAnotherImage'),
+    'image.png',
+    await largeImage.png().toBuffer(),
+  );
   await app.getByText(t('split.tooLarge.title')).waitFor();
   await captureScreen('split-too-large');
-  await pickImage(app, t('split.chooseAnotherImage'), Buffer.from('not an image'));
+  await app.chooseFile(t('split.chooseAnotherImage'), 'image.png', Buffer.from('not an image'));
   await app.getByText(t('split.unreadable.title')).waitFor();
   await captureScreen('split-unreadable');
 });
@@ -59,7 +62,7 @@ defineScene('split library states', async ({ app, t, captureScreen }) => {
   };
   for (const [mode, message] of Object.entries(messageByMode)) {
     await openSplitter(app, t, `photos=${mode}`);
-    await pickImage(app, t('split.chooseImage'), await drawLongImage(600, 5200));
+    await app.chooseFile(t('split.chooseImage'), 'image.png', await drawLongImage(600, 5200));
     await app.pressButton(t('split.savePieces', { unsavedCount: 6 }));
     await app.getByText(message).waitFor();
     await captureScreen(`split-library-${mode}`);

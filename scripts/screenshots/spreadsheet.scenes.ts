@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import { pasteText, pickFile } from '../../test/e2e/spreadsheetActions';
 import { defineScene } from './scene';
 
 const CLEAN_CSV = `Film,Format,Qty,Price,Expiry,Storage
@@ -33,18 +32,24 @@ defineScene('import start and refusals', async ({ app, t, captureScreen }) => {
   await app.openApp('scenario=empty');
   await app.pressButton(t('film.list.import'));
   await captureScreen('import-start');
-  await pickFile(app, t('spreadsheet.start.pick'), 'PK\u0003\u0004');
+  await app.chooseFile(t('spreadsheet.start.pick'), 'film.csv', 'PK\u0003\u0004');
   await captureScreen('import-workbook');
-  await pickFile(app, t('spreadsheet.start.pick'), Buffer.from('Film\nCafé 400', 'latin1'));
+  await app.chooseFile(
+    t('spreadsheet.start.pick'),
+    'film.csv',
+    Buffer.from('Film\nCafé 400', 'latin1'),
+  );
   await captureScreen('import-not-utf8');
-  await pasteText(app, t('spreadsheet.start.paste'), 'Portra 400\t5');
+  await app.writeClipboard('Portra 400\t5');
+  await app.pressButton(t('spreadsheet.start.paste'));
   await captureScreen('import-no-header');
 });
 
 defineScene('import and duplicates', async ({ app, t, captureScreen }) => {
   await app.openApp('scenario=empty');
   await app.pressButton(t('film.list.import'));
-  await pasteText(app, t('spreadsheet.start.paste'), CLEAN_CSV);
+  await app.writeClipboard(CLEAN_CSV);
+  await app.pressButton(t('spreadsheet.start.paste'));
   await captureScreen('import-review');
   const items = t('common.rollCount', { count: 27 });
   await app.pressButton(t('spreadsheet.review.import', { items }));
@@ -54,14 +59,15 @@ defineScene('import and duplicates', async ({ app, t, captureScreen }) => {
   await app.openTab('Settings');
   await app.pressButton(t('settings.importSpreadsheet'));
   await app.getByRole('button', t('common.undo')).waitFor({ state: 'hidden' });
-  await pasteText(app, t('spreadsheet.start.paste'), CLEAN_CSV);
+  await app.writeClipboard(CLEAN_CSV);
+  await app.pressButton(t('spreadsheet.start.paste'));
   await captureScreen('import-duplicates');
 });
 
 defineScene('import problems', async ({ app, page, t, captureScreen }) => {
   await app.openApp('scenario=empty');
   await app.pressButton(t('film.list.import'));
-  await pickFile(app, t('spreadsheet.start.pick'), UNTIDY_CSV);
+  await app.chooseFile(t('spreadsheet.start.pick'), 'film.csv', UNTIDY_CSV);
   await captureScreen('import-problems');
   await app.pressButton(/^(3 Apr 2026|2026\/4\/3)$/);
   await page.getByRole('checkbox').click();

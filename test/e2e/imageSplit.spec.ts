@@ -3,7 +3,6 @@ import sharp from 'sharp';
 
 import type { AppDriver } from './AppDriver';
 import { expect, test } from './fixtures';
-import { pickImage } from './pickImage';
 
 /** In gray levels. JPEG compression causes less than 2, and an offset of one pixel over 20. */
 const MAX_MEAN_ERROR = 3;
@@ -53,7 +52,7 @@ async function openSplitter(app: AppDriver, image: Buffer, query = ''): Promise<
   await app.openApp(query);
   await app.openTab('Tools');
   await app.pressButton(/Long-image split/);
-  await pickImage(app, 'Choose image', image);
+  await app.chooseFile('Choose image', 'image.png', image);
   return downloads;
 }
 

@@ -1,7 +1,6 @@
 import sharp from 'sharp';
 
 import { expect, test } from './fixtures';
-import { pickImage } from './pickImage';
 
 test('fills the expiry of a new roll from a photo', async ({ app }) => {
   await app.openApp('view=box');
@@ -21,7 +20,7 @@ test('identifies a picked photo while the camera is denied', async ({ app }) => 
   await app.openTab('Tools');
   await app.pressButton(/Identify film/);
 
-  await pickImage(app, 'Choose photo', await photo.png().toBuffer());
+  await app.chooseFile('Choose photo', 'image.png', await photo.png().toBuffer());
   await app.getByText('Kodak Portra 400').click();
 
   await expect(app.getByRole('button', 'Expires: 2026-08')).toBeVisible();

@@ -1,4 +1,3 @@
-import { chooseBackupFile, downloadBackupText } from './backupTransfers';
 import { expect, test } from './fixtures';
 
 const NOW = new Date(2027, 0, 11, 12);
@@ -8,7 +7,7 @@ test('a backup restores the collection after delete all', async ({ app }) => {
   await app.openTab('Settings');
   await app.pressButton('Delete all data');
   await app.pressButtonIn('dialog', 'Export a backup first');
-  const exportedText = await downloadBackupText(app, /^Share a backup/);
+  const exportedText = await app.downloadFile(/^Share a backup/);
 
   await app.pressButton('Back');
   await app.pressButton('Delete all data');
@@ -18,13 +17,13 @@ test('a backup restores the collection after delete all', async ({ app }) => {
 
   await app.openTab('Settings');
   await app.pressButton(/^Backup and restore/);
-  await chooseBackupFile(app, /^Import a backup/, exportedText.slice(0, -1));
+  await app.chooseFile(/^Import a backup/, 'backup.json', exportedText.slice(0, -1));
   await expect(app.getByText(/incomplete or damaged/)).toBeVisible();
-  await chooseBackupFile(app, /^Choose another file/, exportedText);
+  await app.chooseFile(/^Choose another file/, 'backup.json', exportedText);
   await app.pressButtonIn('sheet', 'Restore');
   await expect(app.getByText('Backup restored')).toBeVisible();
 
-  const restoredText = await downloadBackupText(app, /^Save to a folder/);
+  const restoredText = await app.downloadFile(/^Save to a folder/);
   expect(JSON.parse(restoredText)).toEqual({
     ...JSON.parse(exportedText),
     exportedAt: expect.any(String),
