@@ -1,6 +1,5 @@
 import './filterLibraryLogs';
 import './keepCoveredScreenLayout';
-import './polyfillAnnouncements';
 
 import { registerRootComponent } from 'expo';
 
