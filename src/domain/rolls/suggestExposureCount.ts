@@ -1,4 +1,5 @@
 import type { CameraFormat, FilmFormat } from '../formats';
+import type { FilmType } from '../stocks/filmType';
 
 const EXPOSURES_BY_FORMAT: Record<CameraFormat | FilmFormat, number> = {
   '135': 36,
@@ -14,13 +15,19 @@ const EXPOSURES_BY_FORMAT: Record<CameraFormat | FilmFormat, number> = {
   other: 36,
 };
 
+/** Polaroid film has the format "other". */
+const POLAROID_EXPOSURE_COUNT = 8;
+
 /** Suggests by the camera's format, or by the roll's when the camera's gives no count. */
 export function suggestExposureCount(
   cameraFormat: CameraFormat | null,
   rollFormat: FilmFormat,
+  filmType: FilmType | null,
 ): number {
   const isCameraFormatKnown = cameraFormat !== null && cameraFormat !== 'other';
-  return EXPOSURES_BY_FORMAT[isCameraFormatKnown ? cameraFormat : rollFormat];
+  const format = isCameraFormatKnown ? cameraFormat : rollFormat;
+  if (format === 'other' && filmType === 'instant') return POLAROID_EXPOSURE_COUNT;
+  return EXPOSURES_BY_FORMAT[format];
 }
 
 /** Lists what the two common 135 cassette lengths give in a camera; none for other formats. */

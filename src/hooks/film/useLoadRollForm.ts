@@ -11,9 +11,10 @@ import {
   type LoadRollFormValues,
 } from '../../domain/rolls/rollForms';
 import { suggestExposureCount } from '../../domain/rolls/suggestExposureCount';
+import { getFilmType } from '../../domain/stocks/filmType';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { loadRoll, undoRollStep } from '../../store/rollThunks';
-import { selectToday } from '../../store/selectors';
+import { selectStock, selectToday } from '../../store/selectors';
 import { useFormSubmit, type FormSubmit } from '../useFormSubmit';
 import { useShowUndo } from '../useShowUndo';
 
@@ -26,7 +27,8 @@ export function useLoadRollForm(roll: Roll, camera: Gear): LoadRollForm {
   const dispatch = useAppDispatch();
   const showUndo = useShowUndo();
   const today = useAppSelector(selectToday);
-  const suggestedCount = suggestExposureCount(camera.format, roll.format);
+  const stock = useAppSelector((state) => selectStock(state, roll.stockId));
+  const suggestedCount = suggestExposureCount(camera.format, roll.format, getFilmType(stock));
 
   const form = useForm({
     resolver: zodResolver(loadRollFormSchema),

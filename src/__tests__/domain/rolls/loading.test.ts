@@ -22,7 +22,19 @@ describe('suggestExposureCount', () => {
   ] as const)(
     'suggests for camera format %s and film format %s a count of %i',
     (cameraFormat, rollFormat, expectedCount) => {
-      expect(suggestExposureCount(cameraFormat, rollFormat)).toBe(expectedCount);
+      expect(suggestExposureCount(cameraFormat, rollFormat, 'color_neg')).toBe(expectedCount);
+    },
+  );
+
+  it.each([
+    ['other', 'other', 8],
+    [null, 'other', 8],
+    ['other', 'instax', 10],
+    ['instax', 'other', 10],
+  ] as const)(
+    'suggests for camera format %s and instant film of format %s a count of %i',
+    (cameraFormat, rollFormat, expectedCount) => {
+      expect(suggestExposureCount(cameraFormat, rollFormat, 'instant')).toBe(expectedCount);
     },
   );
 });

@@ -21,6 +21,17 @@ describe('Load', () => {
     ]);
   });
 
+  it('loads a Polaroid pack with 8 exposures', async () => {
+    const instantCamera = buildGear({ brand: 'Polaroid', name: 'SLR 680', format: 'other' });
+    const pack = buildRoll({ stockId: 'polaroid-color-600', format: 'other' });
+    const services = await renderApp({ gear: [instantCamera], rolls: [pack] });
+
+    await pressButton(/^Load Polaroid/);
+    await pressButton('Load into Polaroid SLR 680');
+
+    expect(await readRolls(services)).toMatchObject([{ exposures: 8 }]);
+  });
+
   it('warns when the camera holds a roll', async () => {
     await renderApp({ gear: [camera], rolls: [loadedRoll, buildRoll()] });
 
