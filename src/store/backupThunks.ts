@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 
 import { frameRepository } from '../database/repositories/frameRepository';
 import { BACKUP_FORMAT, type Backup } from '../domain/backup/backup';
-import { planImport, type ImportMode } from '../domain/backup/planImport';
+import { planBackupImport, type ImportMode } from '../domain/backup/planBackupImport';
 import { serializeBackup } from '../domain/backup/serializeBackup';
 import type { ChangeSet } from '../domain/collection';
 import type { TextFile } from '../services/files/FileService';
@@ -26,6 +26,6 @@ export function createBackupFile(): AppThunk<TextFile> {
 export function importBackup(backup: Backup, mode: ImportMode): AppThunk<ChangeSet> {
   return commitChanges(async (collection, { connection }) => {
     const localFrames = mode === 'merge' ? await frameRepository.getAll(connection) : [];
-    return planImport(collection, backup, mode, localFrames);
+    return planBackupImport(collection, backup, mode, localFrames);
   });
 }

@@ -2,7 +2,7 @@ import { filterByIds, getRecord, type ChangeSet } from '../domain/collection';
 import { writeFramesCsv, writeGearCsv, writeRollsCsv } from '../domain/spreadsheet/export/csvFiles';
 import type { ExportLabels } from '../domain/spreadsheet/export/ExportLabels';
 import type { ReviewRow } from '../domain/spreadsheet/importReview';
-import { planImport, planImportUndo } from '../domain/spreadsheet/planImport';
+import { planSpreadsheetImport, planImportUndo } from '../domain/spreadsheet/planSpreadsheetImport';
 import type { TextFile } from '../services/files/FileService';
 import { getCalendarDate } from '../utils/dates';
 import { splitWords } from '../utils/text';
@@ -16,7 +16,7 @@ import type { AppThunk } from './types';
 const MAX_STOCK_NAME_CHARACTERS = 40;
 
 export function importRows(rows: readonly ReviewRow[]): AppThunk<ChangeSet> {
-  return commitChanges((collection, context) => planImport(rows, collection, context));
+  return commitChanges((collection, context) => planSpreadsheetImport(rows, collection, context));
 }
 
 /** Resolves to the number of imported rolls that remain, because they were changed. */

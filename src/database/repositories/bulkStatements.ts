@@ -4,7 +4,7 @@ import type { SqlConnection, SqlValue } from '../SqlConnection';
 // Each statement crosses to native code, so rows are written in as few statements as SQLite allows.
 const MAX_BOUND_VARIABLES = 32_766;
 
-export interface Table<Row> {
+export interface TableDefinition<Row> {
   name: string;
   columns: readonly (keyof Row & string)[];
   primaryKey: string;
@@ -17,7 +17,7 @@ function repeatWithCommas(text: string, count: number): string {
 /** Inserts or updates `rows`. REPLACE is avoided: its implicit delete would cascade to frames. */
 export async function upsertRows<Row extends Record<string, SqlValue>>(
   connection: SqlConnection,
-  { name, columns, primaryKey }: Table<Row>,
+  { name, columns, primaryKey }: TableDefinition<Row>,
   rows: readonly Row[],
 ): Promise<void> {
   const rowPlaceholder = `(${repeatWithCommas('?', columns.length)})`;

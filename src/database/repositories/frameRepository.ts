@@ -1,9 +1,9 @@
 import type { ChangeSet } from '../../domain/collection';
 import { frameSchema, type Frame } from '../../domain/frames/frame';
 import type { SqlConnection } from '../SqlConnection';
-import { deleteRows, upsertRows, type Table } from './bulkStatements';
+import { deleteRows, upsertRows, type TableDefinition } from './bulkStatements';
 
-const FRAME_TABLE: Table<Frame> = {
+const FRAME_TABLE: TableDefinition<Frame> = {
   name: 'frames',
   columns: frameSchema.keyof().options,
   primaryKey: 'rollId, frameNumber',

@@ -3,7 +3,7 @@ import { applyChangeSet } from '../applyChangeSet';
 import type { Collection } from '../collection';
 import type { Backup, RecordList } from './backup';
 import { BackupError, type BackupViolation } from './BackupError';
-import { planImport, type ImportMode } from './planImport';
+import { planBackupImport, type ImportMode } from './planBackupImport';
 
 export const CHANGE_KINDS = ['added', 'changed', 'removed'] as const;
 type ChangeCounts = Record<(typeof CHANGE_KINDS)[number], number>;
@@ -40,7 +40,7 @@ export function previewImport(
   mode: ImportMode,
 ): ImportPreview {
   try {
-    const nextCollection = applyChangeSet(collection, planImport(collection, backup, mode));
+    const nextCollection = applyChangeSet(collection, planBackupImport(collection, backup, mode));
     const counts = {
       rolls: countChanges(collection.rolls, nextCollection.rolls),
       gear: countChanges(collection.gear, nextCollection.gear),

@@ -1,6 +1,6 @@
 import { MAX_NAME_LENGTH } from '../limits';
 import { isUnknownValue } from './cells/keywordCells';
-import type { Field } from './columnNames';
+import type { ColumnField } from './columnNames';
 import type { Assumption, CellError, CellFailure, CellResult } from './importTypes';
 import { getCell, getColumnLabel, type Header } from './parseHeader';
 import type { TableRow } from './readTables';
@@ -20,12 +20,12 @@ export class RowReader {
     this.header = header;
   }
 
-  getText(field: Field): string {
+  getText(field: ColumnField): string {
     return getCell(this.row.cells, this.header, field);
   }
 
   /** Returns null for a missing, unknown or invalid value. */
-  readValue<Value>(column: Field | number, parseCell: CellParser<Value>): Value | null {
+  readValue<Value>(column: ColumnField | number, parseCell: CellParser<Value>): Value | null {
     const text = this.getTruncatedText(column);
     // A dash as a quantity can mean zero, so only an empty cell takes the default.
     if (column === 'quantity' ? text === '' : isUnknownValue(text)) return null;
@@ -39,7 +39,7 @@ export class RowReader {
     return result.value;
   }
 
-  reportError(column: Field | number, failure: CellFailure): void {
+  reportError(column: ColumnField | number, failure: CellFailure): void {
     const filmText = formatFilmName({ brand: this.getText('brand'), model: this.getText('name') });
     this.errors.push({
       rowNumber: this.row.rowNumber,
@@ -50,12 +50,12 @@ export class RowReader {
     });
   }
 
-  private getIndex(column: Field | number): number {
+  private getIndex(column: ColumnField | number): number {
     return typeof column === 'number' ? column : (this.header.indexByField[column] ?? -1);
   }
 
   /** Bounds the work of the cell parsers, and the length of a message. */
-  private getTruncatedText(column: Field | number): string {
+  private getTruncatedText(column: ColumnField | number): string {
     const text = this.row.cells[this.getIndex(column)] ?? '';
     return text.length > MAX_NAME_LENGTH ? `${text.slice(0, MAX_NAME_LENGTH)}…` : text;
   }

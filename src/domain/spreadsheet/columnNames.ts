@@ -71,7 +71,7 @@ export const HEADER_NAMES_BY_FIELD = {
   ),
 };
 
-export type Field = keyof typeof HEADER_NAMES_BY_FIELD;
+export type ColumnField = keyof typeof HEADER_NAMES_BY_FIELD;
 
 /** Headers of the columns in which a date or a check mark means that the roll left the stock. */
 export const USAGE_HEADER_NAMES = [

@@ -2,7 +2,7 @@ import { rankByFrequency } from '../../utils/collections';
 import { findCurrencySign, normalizeCurrencySign } from './cells/currencySigns';
 import { listDateParts } from './cells/dateParts';
 import { findDecimalMark, type DecimalMark } from './cells/numberCells';
-import type { Field } from './columnNames';
+import type { ColumnField } from './columnNames';
 import type { DateOrder, FilmCsvOptions } from './importTypes';
 import { getCell } from './parseHeader';
 import type { Table } from './readTables';
@@ -14,7 +14,7 @@ export interface Conventions {
   currency: string | null;
 }
 
-const DATE_FIELDS: Field[] = ['purchasedAt', 'expiry'];
+const DATE_FIELDS: ColumnField[] = ['purchasedAt', 'expiry'];
 
 const SHORT_ISO_DATE = /^\d\d-\d\d-\d\d$/;
 
@@ -24,7 +24,7 @@ const HEADER_HINTS: [DateOrder, RegExp][] = [
   ['yearFirst', /\byy\Wmm?\Wd/i],
 ];
 
-function listCells(tables: readonly Table[], fields: readonly Field[]): string[] {
+function listCells(tables: readonly Table[], fields: readonly ColumnField[]): string[] {
   return tables.flatMap(({ header, rows }) =>
     fields.flatMap((field) => rows.map((row) => getCell(row.cells, header, field))),
   );

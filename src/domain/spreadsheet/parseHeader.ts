@@ -6,18 +6,18 @@ import {
   HEADER_NAMES_BY_FIELD,
   REMAINING_QUANTITY_NAMES,
   USAGE_HEADER_NAMES,
-  type Field,
+  type ColumnField,
 } from './columnNames';
 
 export interface Header {
   cells: readonly string[];
-  indexByField: Partial<Record<Field, number>>;
+  indexByField: Partial<Record<ColumnField, number>>;
   usageIndexes: number[];
   /** The format that the quantity column counts, in a file with one column per format. */
   quantityFormat?: FilmFormat;
 }
 
-const FIELD_ENTRIES = Object.entries(HEADER_NAMES_BY_FIELD) as [Field, string[]][];
+const FIELD_ENTRIES = Object.entries(HEADER_NAMES_BY_FIELD) as [ColumnField, string[]][];
 
 /** A remark such as "(MM/YYYY)", unless it changes the meaning, as in "Price (total)". */
 const REMARK = /[([](?![^)\]]*(?:total|pack|per box|frame|shot|dev|总|盒))[^)\]]*[)\]]/g;
@@ -71,7 +71,7 @@ export function listRecognizedIndexes(header: Header): number[] {
 }
 
 /** Returns the cell of `field` among `cells`, or "" when `header` has no such column. */
-export function getCell(cells: readonly string[], header: Header, field: Field): string {
+export function getCell(cells: readonly string[], header: Header, field: ColumnField): string {
   const index = header.indexByField[field];
   return index === undefined ? '' : (cells[index] ?? '');
 }

@@ -6,7 +6,7 @@ import { parseCsv } from '../../../../test/parseCsv';
 import { rollSchema } from '../../../domain/rolls/roll';
 import { buildReviewRows } from '../../../domain/spreadsheet/importReview';
 import { isCellError } from '../../../domain/spreadsheet/importTypes';
-import { planImport } from '../../../domain/spreadsheet/planImport';
+import { planSpreadsheetImport } from '../../../domain/spreadsheet/planSpreadsheetImport';
 import { customStockSchema } from '../../../domain/stocks/customStock';
 import { catalogStocks } from '../../../domain/stocks/stock';
 import { indexById } from '../../../utils/collections';
@@ -93,7 +93,10 @@ it('accepts only rows that make valid records', () => {
     const { rows } = parseCsv(Papa.unparse(cells), { omitsInvalidValues: true });
     const reviewRows = buildReviewRows(rows, {}, collection, indexById(catalogStocks));
 
-    const changes = planImport(reviewRows, collection, { now: NOW, createId: () => 'id' });
+    const changes = planSpreadsheetImport(reviewRows, collection, {
+      now: NOW,
+      createId: () => 'id',
+    });
 
     expect(rollSchema.array().parse(changes.savedRolls)).toEqual(changes.savedRolls);
     expect(customStockSchema.array().parse(changes.savedCustomStocks)).toEqual(

@@ -95,7 +95,7 @@ function planMerge(
  * An empty collection is always replaced. Throws a `BackupError` when a merge is refused. Only a
  * merge that is written needs `localFrames`; a preview counts no frames.
  */
-export function planImport(
+export function planBackupImport(
   collection: Collection,
   backup: Backup,
   mode: ImportMode,

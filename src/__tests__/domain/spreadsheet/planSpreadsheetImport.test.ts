@@ -1,5 +1,5 @@
 import { buildRoll, buildSettings } from '../../../../test/builders';
-import { planImportUndo } from '../../../domain/spreadsheet/planImport';
+import { planImportUndo } from '../../../domain/spreadsheet/planSpreadsheetImport';
 
 it('undoes the import of a roll after a currency change', () => {
   const importedRoll = buildRoll({ currency: '$' });

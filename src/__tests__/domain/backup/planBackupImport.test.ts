@@ -7,7 +7,7 @@ import {
   NOW,
 } from '../../../../test/builders';
 import { buildBackup } from '../../../../test/builders/backupFiles';
-import { planImport } from '../../../domain/backup/planImport';
+import { planBackupImport } from '../../../domain/backup/planBackupImport';
 import { previewImport } from '../../../domain/backup/previewImport';
 import type { Collection } from '../../../domain/collection';
 import { MAX_ROLL_COUNT } from '../../../domain/limits';
@@ -25,7 +25,7 @@ describe('a merge', () => {
     const collection = buildCollection({ rolls: [first, { ...second, ...LATER_EDIT }] });
     const backup = buildBackup({ rolls: [{ ...first, ...LATER_EDIT }, second] });
 
-    const { savedRolls } = planImport(collection, backup, 'merge');
+    const { savedRolls } = planBackupImport(collection, backup, 'merge');
 
     expect(savedRolls).toEqual([{ ...first, ...LATER_EDIT }]);
   });
@@ -37,7 +37,11 @@ describe('a merge', () => {
       frames: [...buildFrames(first, 2), ...buildFrames(second, 3)],
     });
 
-    const { frameLogs } = planImport(buildCollection({ rolls: [first, second] }), backup, 'merge');
+    const { frameLogs } = planBackupImport(
+      buildCollection({ rolls: [first, second] }),
+      backup,
+      'merge',
+    );
 
     expect(frameLogs).toEqual([{ rollId: first.id, frames: buildFrames(first, 2) }]);
   });
@@ -45,7 +49,7 @@ describe('a merge', () => {
   it('keeps the local settings', () => {
     const backup = buildBackup({ settings: buildSettings({ language: 'zh' }) });
 
-    const changes = planImport(buildCollection({ gear: [buildGear()] }), backup, 'merge');
+    const changes = planBackupImport(buildCollection({ gear: [buildGear()] }), backup, 'merge');
 
     expect(changes.settings).toBeUndefined();
   });
@@ -53,7 +57,7 @@ describe('a merge', () => {
   it('is a replace when there are no local records', () => {
     const settings = buildSettings({ currency: '€' });
 
-    const changes = planImport(buildCollection(), buildBackup({ settings }), 'merge');
+    const changes = planBackupImport(buildCollection(), buildBackup({ settings }), 'merge');
 
     expect(changes.settings).toEqual(settings);
   });

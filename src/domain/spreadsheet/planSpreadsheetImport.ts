@@ -10,7 +10,7 @@ import { getFilmKey } from './stocks/customStockNames';
 const AUTOMATIC_FIELDS = ['notifId', 'reminderAt', 'currency'];
 
 /** Adds the rolls of `rows`, and one custom stock for each distinct film that has no stock. */
-export function planImport(
+export function planSpreadsheetImport(
   rows: readonly ReviewRow[],
   collection: Collection,
   context: ChangeContext,
