@@ -28,14 +28,14 @@ async function startApp(services: AppServices): Promise<Startup> {
 export function useStartup(services: AppServices): { startup: Startup; retryStartup: () => void } {
   const [startup, setStartup] = useState<Startup>({ status: 'loading' });
   const [attemptNumber, setAttemptNumber] = useState(1);
-  const isStarting = useRef(false);
+  const isStartupLocked = useRef(false);
 
   useEffect(() => {
     // Two stores on one connection would overlap their transactions.
-    if (isStarting.current) return;
-    isStarting.current = true;
+    if (isStartupLocked.current) return;
+    isStartupLocked.current = true;
     void startApp(services).then((result) => {
-      isStarting.current = result.status === 'ready';
+      if (result.status === 'failed') isStartupLocked.current = false;
       setStartup(result);
     });
   }, [services, attemptNumber]);

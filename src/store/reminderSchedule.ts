@@ -13,7 +13,7 @@ function getContentKey(reminder: Reminder, stocksById: StocksById, language: Lan
   return `${reminder.instant} ${language} ${films.join()}`;
 }
 
-/** Remembers what the scheduler holds, so that a change calls it only for the affected months. */
+/** Caches the scheduler's state, so that a change calls it only for the affected months. */
 export class ReminderSchedule {
   private readonly scheduler: NotificationScheduler;
   /** By notification id. An empty key means that the content is unknown. */

@@ -65,7 +65,7 @@ test('a double tap on Load does not open another tab', async ({ app }) => {
   await expect(app.page.getByTestId('tab-Film')).toHaveAttribute('aria-selected', 'true');
 });
 
-test('a double tap on Delete leaves the question open', async ({ app }) => {
+test('a double tap on Delete leaves the confirmation dialog open', async ({ app }) => {
   await app.pressButton(LOADED_ROLL_CARD);
 
   await doubleTapButton(app, 'Delete', app.page.getByTestId('dialog'));

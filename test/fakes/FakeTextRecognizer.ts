@@ -6,7 +6,7 @@ export class FakeTextRecognizer implements TextRecognizer {
   failsToRecognize = false;
   readonly recognizedUris: string[] = [];
 
-  recognize = async (imageUri: string): Promise<string[]> => {
+  recognizeText = async (imageUri: string): Promise<string[]> => {
     this.recognizedUris.push(imageUri);
     if (this.failsToRecognize) throw new Error(`Text recognition failed for ${imageUri}`);
     return this.lines;

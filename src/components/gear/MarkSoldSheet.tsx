@@ -14,7 +14,13 @@ import { AppButton } from '../common/AppButton';
 import { BottomSheet } from '../common/BottomSheet';
 import { SaleFields } from './SaleFields';
 
-export function MarkSoldSheet({ gear, onClose }: { gear: Gear; onClose: () => void }): ReactNode {
+export function MarkSoldSheet({
+  gear,
+  onDismiss,
+}: {
+  gear: Gear;
+  onDismiss: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showUndo = useShowUndo();
@@ -30,7 +36,7 @@ export function MarkSoldSheet({ gear, onClose }: { gear: Gear; onClose: () => vo
     showUndo(t('gear.sale.sold', { name }), () => dispatch(revertGearSale(gear.id)));
   }
 
-  const { submitForm, isSaving, dismissSheet } = useSheetFormSubmit(form, saveSale, onClose);
+  const { submitForm, isSaving, dismissSheet } = useSheetFormSubmit(form, saveSale, onDismiss);
 
   return (
     <BottomSheet

@@ -73,8 +73,8 @@ export function ExposureScale({ exposure }: { exposure: Exposure }): ReactNode {
   const trackWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
   const stopWidth = computeStopWidth(trackWidth);
 
-  const selectedPosition = equivalents.findIndex(({ stop }) => stop === fixedStop);
-  const selectedCenter = TRACK_PADDING + (selectedPosition + 0.5) * stopWidth;
+  const selectedIndex = equivalents.findIndex(({ stop }) => stop === fixedStop);
+  const selectedCenter = TRACK_PADDING + (selectedIndex + 0.5) * stopWidth;
   const x = Math.max(0, selectedCenter - trackWidth / 2);
   const stopCount = equivalents.length;
   const laidOutStopCount = useRef(0);

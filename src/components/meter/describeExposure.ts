@@ -33,7 +33,7 @@ function describeReciprocity(t: TFunction, recommendation: Recommendation | null
   });
 }
 
-/** Returns what the readout alone does not tell, one sentence a line; "" when there is nothing. */
+/** Returns the range and reciprocity advice, one sentence per line; "" when there is none. */
 export function describeExposure(t: TFunction, exposure: Exposure): string {
   return [describeRange(t, exposure), describeReciprocity(t, exposure.recommendation)]
     .filter((sentence) => sentence !== null)

@@ -25,7 +25,7 @@ interface CutPreviewProps {
   rects: CropRect[];
 }
 
-function Figure({ label, value }: { label: string; value: string }): ReactNode {
+function SizeFigure({ label, value }: { label: string; value: string }): ReactNode {
   return (
     <View accessible>
       <Text variant="labelSmall" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.label}>
@@ -69,9 +69,12 @@ export function CutPreview({ source, rects }: CutPreviewProps): ReactNode {
         {piece && <CutMarks offsets={cutOffsets.map((offset) => offset * scale)} isWide={isWide} />}
       </View>
       <View style={isWide ? styles.figureRow : styles.figureColumn}>
-        <Figure label={t('split.original')} value={t('split.size', { ...source.size })} />
-        <Figure label={t('split.eachPiece')} value={piece ? t('split.size', { ...piece }) : '—'} />
-        <Figure
+        <SizeFigure label={t('split.original')} value={t('split.size', { ...source.size })} />
+        <SizeFigure
+          label={t('split.eachPiece')}
+          value={piece ? t('split.size', { ...piece }) : '—'}
+        />
+        <SizeFigure
           label={t('split.trimmedEnds')}
           value={piece ? t('split.trimSize', { startTrim, endTrim }) : '—'}
         />

@@ -23,7 +23,7 @@ export function getOwnershipPeriod(gear: Gear, today: string): OwnershipPeriod |
   const startDate = gear.purchasedAt;
   const endDate = gear.status === 'sold' ? gear.soldAt : today;
   if (startDate === null || endDate === null) return null;
-  // After travel to the west, the purchase can lie on a later local date than today.
+  // After a time zone change, the purchase can lie on a later local date than today.
   return { startDate, endDate: endDate < startDate ? startDate : endDate };
 }
 

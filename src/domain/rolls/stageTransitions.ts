@@ -12,7 +12,7 @@ import {
 } from './stageFields';
 import { computeStepInstant } from './stepDates';
 
-export interface Loading {
+export interface LoadParameters {
   camera: Gear;
   lens: Gear | null;
   exposures: number;
@@ -42,16 +42,16 @@ export function getLensFields(lens: Gear | null): Pick<Roll, 'lensId' | 'lensNam
   return { lensId: lens?.id ?? null, lensName: lens ? getGearName(lens) : null };
 }
 
-export function markLoaded(roll: Roll, loading: Loading, now: Date): Roll {
+export function markLoaded(roll: Roll, parameters: LoadParameters, now: Date): Roll {
   assertStage(roll, 'in_stock');
   return {
     ...roll,
-    ...getCameraFields(loading.camera),
-    ...getLensFields(loading.lens),
+    ...getCameraFields(parameters.camera),
+    ...getLensFields(parameters.lens),
     stage: 'loaded',
-    exposures: loading.exposures,
-    exposureIndex: loading.exposureIndex,
-    loadedAt: computeStepInstant(roll, 'loaded', loading.date, now),
+    exposures: parameters.exposures,
+    exposureIndex: parameters.exposureIndex,
+    loadedAt: computeStepInstant(roll, 'loaded', parameters.date, now),
     updatedAt: getUpdateInstant(roll, now),
   };
 }

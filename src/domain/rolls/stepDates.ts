@@ -5,7 +5,7 @@ import { RuleError } from '../RuleError';
 import type { Roll } from './roll';
 import type { RollStep } from './stageFields';
 
-export interface DateRange {
+export interface StepDateRange {
   minDate: string | null;
   maxDate: string;
 }
@@ -25,11 +25,11 @@ function getAdjacentInstants(
 }
 
 /** Returns the calendar dates that `step` may have: from the previous step to the next, or today. */
-export function getStepDateRange(roll: Roll, step: RollStep, today: string): DateRange {
+export function getStepDateRange(roll: Roll, step: RollStep, today: string): StepDateRange {
   const { previous, next } = getAdjacentInstants(roll, step);
   const maxDate = next ? getCalendarDate(next) : today;
   const previousDate = previous ? getCalendarDate(previous) : roll.purchasedAt;
-  // After travel to the west, the previous step can lie on a later local date than today.
+  // After a time zone change, the previous step can lie on a later local date than today.
   return { minDate: previousDate && previousDate > maxDate ? maxDate : previousDate, maxDate };
 }
 

@@ -26,12 +26,12 @@ function findTopItem<Item>(
   return topItem;
 }
 
-/** Sold gear competes too. Null when no item has a price above 0. */
+/** Includes sold gear. Null when no item has a price above 0. */
 export function findMostExpensiveGear(gear: readonly Gear[]): Gear | null {
   return findTopItem(gear, (item) => item.purchasePriceCents ?? 0, getGearName);
 }
 
-/** Sold gear competes with its time until the sale. Null when no item was owned for a day. */
+/** Sold gear counts until `soldAt`. Null when no item was owned for a day. */
 export function findLongestOwnedGear(
   gear: readonly Gear[],
   today: string,

@@ -15,7 +15,7 @@ export function useFrames(roll: Roll): { frameQuery: FrameQuery; retryQuery: () 
   const [attemptNumber, setAttemptNumber] = useState(1);
 
   useEffect(() => {
-    // The database answers in order, so the latest request sets the final state.
+    // Transactions complete in order, so the latest request sets the final state.
     dispatch(fetchFrames(roll.id)).then(
       (frames) => setFrameQuery({ status: 'ready', frames }),
       () => setFrameQuery({ status: 'failed' }),

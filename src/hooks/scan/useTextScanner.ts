@@ -27,7 +27,9 @@ export function useTextScanner({ onLines, onError }: ScanHandlers): TextScanner 
 
   const readCapturedLines = async (): Promise<string[]> => {
     const { uri } = await camera.capturePhoto();
-    return services.textRecognizer.recognize(uri).finally(() => services.camera.deleteCapture(uri));
+    return services.textRecognizer
+      .recognizeText(uri)
+      .finally(() => services.camera.deleteCapture(uri));
   };
 
   /** Resolves to null when the user cancels the picker. */

@@ -73,7 +73,7 @@ function GearDetail({ gear }: { gear: Gear }): ReactNode {
         </CardSection>
       )}
       {pastRolls.length > 0 && <PastRolls gear={gear} rolls={pastRolls} />}
-      {actions.isSaleOpen && <MarkSoldSheet gear={gear} onClose={actions.closeSale} />}
+      {actions.isSaleOpen && <MarkSoldSheet gear={gear} onDismiss={actions.closeSale} />}
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import type { StackScreenProps } from '../../navigation/types';
 
 export function IdentifyFilmScreen({ navigation }: StackScreenProps<'IdentifyFilm'>): ReactNode {
   const { scanner, identification, clearIdentification } = useFilmIdentification();
-  // A sheet is drawn above every screen. It reopens when the user returns to choose another film.
+  // The sheet mounts again on return, which restarts the double-tap guard of its backdrop.
   const isFocused = useIsFocused();
 
   return (

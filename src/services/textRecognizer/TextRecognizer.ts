@@ -1,4 +1,4 @@
 export interface TextRecognizer {
   /** Returns the lines of text in the upright JPEG at `imageUri`; empty when there are none. */
-  recognize: (imageUri: string) => Promise<string[]>;
+  recognizeText: (imageUri: string) => Promise<string[]>;
 }

@@ -17,5 +17,5 @@ async function recognizeWithVision(imageUri: string): Promise<string[]> {
 
 /** ML Kit sends usage metrics, and only an Android app can give up its network access. */
 export function createDeviceTextRecognizer(): TextRecognizer {
-  return { recognize: Platform.OS === 'ios' ? recognizeWithVision : recognizeWithMlKit };
+  return { recognizeText: Platform.OS === 'ios' ? recognizeWithVision : recognizeWithMlKit };
 }

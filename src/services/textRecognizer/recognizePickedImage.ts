@@ -18,5 +18,5 @@ export async function recognizePickedImage(
 
   // The iOS recognizer ignores the EXIF orientation, so it needs upright pixels.
   const copy = await replaceWithReducedCopy(images, uri, MAX_LONG_SIDE);
-  return textRecognizer.recognize(copy.uri).finally(() => images.deleteImage(copy.uri));
+  return textRecognizer.recognizeText(copy.uri).finally(() => images.deleteImage(copy.uri));
 }

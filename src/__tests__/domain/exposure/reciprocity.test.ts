@@ -92,7 +92,7 @@ describe('recommendExposure', () => {
     expect(recommendAtF8('fujifilm-provia-100f', 0)?.exposureSeconds).toBe(64);
   });
 
-  it('gives nothing beyond an hour', () => {
+  it('returns null beyond an hour', () => {
     expect(recommendAtF8('fujifilm-provia-100f', -6)).toBeNull();
   });
 });

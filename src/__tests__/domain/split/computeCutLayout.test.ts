@@ -7,7 +7,7 @@ function computeTwoPieceLayout(width: number, height: number): CutLayout {
 }
 
 describe('computeCutLayout', () => {
-  it('gives the odd pixel of the leftover to the end', () => {
+  it('adds the odd pixel of the remainder to the end trim', () => {
     expect(computeTwoPieceLayout(300, 901)).toMatchObject({ startTrim: 50, endTrim: 51 });
   });
 

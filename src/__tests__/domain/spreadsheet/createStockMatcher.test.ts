@@ -47,7 +47,7 @@ it.each([
   ['Fuji Superia 200', 200],
   ['Ilford HP4', 400],
   ['Kodak', 400],
-])('matches no sibling of "%s" at ISO %s', (name, iso) => {
+])('matches no similar stock for "%s" at ISO %s', (name, iso) => {
   expect(matchName(name, iso)).toEqual({ stockId: null });
 });
 

@@ -65,7 +65,7 @@ describe.each(LANGUAGES)('an export in %s, imported again', (language) => {
     });
   });
 
-  it('turns no gear into film', () => {
+  it('imports no gear row as film', () => {
     const csv = writeGearCsv([buildGear()], labels, '$');
 
     expect(parseCsv(csv, { omitsInvalidValues: true }).rows).toEqual([]);

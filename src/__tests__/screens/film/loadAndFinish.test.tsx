@@ -103,7 +103,7 @@ describe('Finish', () => {
     expect(await readRolls(services)).toMatchObject([{ stage: 'loaded', finishedAt: null }]);
   });
 
-  it('ignores a second tap on the Undo button that appears under the finger', async () => {
+  it('ignores a second tap on an Undo button that has just appeared', async () => {
     const services = await renderApp({ gear: [camera], rolls: [loadedRoll] });
     fireEvent.press(screen.getByRole('button', { name: 'Finish Kodak Gold 200' }));
     await act(() => jest.advanceTimersByTimeAsync(100));
@@ -113,7 +113,7 @@ describe('Finish', () => {
     expect(await readRolls(services)).toMatchObject([{ stage: 'finished' }]);
   });
 
-  it('ignores a second tap on the card that moves under the finger', async () => {
+  it('ignores a second tap on the card that has just moved', async () => {
     const services = await renderApp({
       gear: [camera, halfFrameCamera],
       rolls: [loadedRoll, buildRollInCamera(halfFrameCamera)],

@@ -63,7 +63,7 @@ describe('Undo last step', () => {
     expect(await readRolls(services)).toMatchObject([{ stage: 'in_stock' }]);
   });
 
-  it('keeps the development cost when the question is declined', async () => {
+  it('keeps the development cost when the confirmation is declined', async () => {
     const services = await openRollDetail({
       rolls: [buildRoll({ stage: 'developed', devCostCents: 3000 })],
     });

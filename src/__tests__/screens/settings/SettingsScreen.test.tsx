@@ -68,7 +68,7 @@ describe('a setting', () => {
 });
 
 describe('the currency', () => {
-  it('takes a typed symbol without a question when there are no records', async () => {
+  it('takes a typed symbol without a confirmation when there are no records', async () => {
     const { database } = await openSettings();
 
     await pressButton(/^Currency/);

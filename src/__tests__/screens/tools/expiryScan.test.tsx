@@ -23,7 +23,7 @@ describe('expiry scan', () => {
     expectExpiryField('2028-03');
   });
 
-  it('shows a toast when the photo has no expiry date', async () => {
+  it('shows a snackbar when the photo has no expiry date', async () => {
     const { textRecognizer } = await openExpiryScan();
     textRecognizer.lines = ['MFG 2025-03'];
 
@@ -32,7 +32,7 @@ describe('expiry scan', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('No expiry date found.');
   });
 
-  it('shows the same toast when the recognizer throws', async () => {
+  it('shows the same snackbar when the recognizer throws', async () => {
     const { textRecognizer } = await openExpiryScan();
     textRecognizer.failsToRecognize = true;
 
@@ -101,7 +101,7 @@ describe('expiry scan', () => {
   it('ignores a result that arrives after the user has left', async () => {
     const { textRecognizer } = await openExpiryScan();
     let resolveLines: (lines: string[]) => void = () => undefined;
-    textRecognizer.recognize = () => new Promise((resolve) => (resolveLines = resolve));
+    textRecognizer.recognizeText = () => new Promise((resolve) => (resolveLines = resolve));
     await pressButton('Take photo');
     await pressButton('Back');
 

@@ -118,7 +118,7 @@ it('retries a failed first capture', async () => {
   expectDistance('4.4 m');
 });
 
-it('leaves the Tools tab when the phone reports no field of view', async () => {
+it('is removed from the Tools tab when the phone reports no field of view', async () => {
   services.camera.exif.focalLength35mm = null;
   await renderRangefinder();
 

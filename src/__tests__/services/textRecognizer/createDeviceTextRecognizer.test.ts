@@ -27,7 +27,7 @@ const IMAGE_URI = 'file:///cache/box.jpg';
 
 function recognizeOn(platform: 'ios' | 'android'): Promise<string[]> {
   Platform.OS = platform;
-  return createDeviceTextRecognizer().recognize(IMAGE_URI);
+  return createDeviceTextRecognizer().recognizeText(IMAGE_URI);
 }
 
 beforeEach(() => jest.clearAllMocks());

@@ -21,6 +21,6 @@ export function writeCsv<Item>(
   );
   const headers = columns.map(({ header }) => header);
   // Excel splits at semicolons in some regions, which could start a formula inside a text.
-  const quotes = (cell: unknown): boolean => /[;\t]/.test(String(cell));
-  return `${BYTE_ORDER_MARK}${Papa.unparse([headers, ...rows], { quotes })}\r\n`;
+  const needsQuotes = (cell: unknown): boolean => /[;\t]/.test(String(cell));
+  return `${BYTE_ORDER_MARK}${Papa.unparse([headers, ...rows], { quotes: needsQuotes })}\r\n`;
 }

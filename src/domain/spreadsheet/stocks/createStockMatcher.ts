@@ -2,7 +2,7 @@ import type { FilmStock } from '../../../catalog/types';
 import type { FilmFormat } from '../../formats';
 import { isDescriptive } from '../../recognition/stocks/nameTokens';
 import type { Assumption, FilmName } from '../importTypes';
-import { compactName, getStockVocabulary, type StockVocabulary } from './stockVocabulary';
+import { normalizeFilmName, getStockVocabulary, type StockVocabulary } from './stockVocabulary';
 
 export interface StockMatch {
   stock: FilmStock | null;
@@ -23,8 +23,8 @@ const OPTIONAL_TOKEN = /^(?:[a-z]|visioniii)$/;
 const PACKAGING =
   /\b(?:135[-/ ](?:12|24|36)|(?:12|24|27|36) ?exp(?:osures?|s)?|24|36|35 ?mm|135|120|110|4 ?[x×] ?5|8 ?[x×] ?10)\b/gi;
 
-function findCandidates(text: string, vocabularies: readonly StockVocabulary[]): Candidate[] {
-  const name = compactName(text);
+function findStockCandidates(text: string, vocabularies: readonly StockVocabulary[]): Candidate[] {
+  const name = normalizeFilmName(text);
   const candidates: Candidate[] = [];
   for (const vocabulary of vocabularies) {
     const tokens = vocabulary.tokenizeName(name);
@@ -61,7 +61,7 @@ function lacksGeneration({ stock, tokens }: Candidate): boolean {
 
 /** Distinguishes "400D" (CineStill) from "D400" (Delta). */
 function hasCatalogOrder({ stock, name }: Candidate): boolean {
-  return [stock.model, ...stock.aliases].some((other) => compactName(other).endsWith(name));
+  return [stock.model, ...stock.aliases].some((other) => normalizeFilmName(other).endsWith(name));
 }
 
 /** Applies each of `preferences` in turn, unless it would leave no candidate. */
@@ -126,11 +126,11 @@ export function createStockMatcher(stocks: readonly FilmStock[]): StockMatcher {
   const matchesByKey = new Map<string, StockMatch>();
 
   function matchName(name: string, iso: number | null, format: FilmFormat | null): StockMatch {
-    const match = selectMatch(findCandidates(name, vocabularies), iso, format);
+    const match = selectMatch(findStockCandidates(name, vocabularies), iso, format);
     const bareName = name.replace(PACKAGING, ' ');
     return match.stock || bareName === name
       ? match
-      : selectMatch(findCandidates(bareName, vocabularies), iso, format);
+      : selectMatch(findStockCandidates(bareName, vocabularies), iso, format);
   }
 
   return ({ brand, model, iso }, format) => {

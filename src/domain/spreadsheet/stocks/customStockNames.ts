@@ -41,8 +41,8 @@ export function createCustomStockFinder(
   const stocksByNameKey = new Map(customStocks.map((stock) => [getNameKey(stock), stock]));
 
   return (film) => {
-    const namesake = stocksByNameKey.get(getNameKey(film));
-    const lacksSpeed = film.iso === null || namesake?.iso === null;
-    return stocksByKey.get(getFilmKey(film)) ?? (lacksSpeed ? namesake : undefined);
+    const sameNameStock = stocksByNameKey.get(getNameKey(film));
+    const lacksSpeed = film.iso === null || sameNameStock?.iso === null;
+    return stocksByKey.get(getFilmKey(film)) ?? (lacksSpeed ? sameNameStock : undefined);
   };
 }

@@ -5,7 +5,7 @@ import type { FilmKind } from '../../stocks/filmKind';
 /** The tokens that a name of `stock` may contain, and those that it must contain. */
 export interface StockVocabulary {
   stock: FilmStock;
-  /** Splits a compact name into tokens. Returns null when a part of it is foreign to `stock`. */
+  /** Splits a compact name into tokens. Returns null when a part of it is no token of `stock`. */
   tokenizeName: (compactName: string) => string[] | null;
   /** The required tokens of the model. */
   modelTokens: string[];
@@ -55,7 +55,7 @@ function listTokens(name: string): string[] {
 }
 
 /** Folds `name` and removes its separators, except those between two numbers: "hp5 400". */
-export function compactName(name: string): string {
+export function normalizeFilmName(name: string): string {
   return listWords(name)
     .join(' ')
     .replace(/(?<!\d) | (?!\d)/g, '');
@@ -70,7 +70,7 @@ function buildTokenPattern(tokens: readonly string[]): RegExp {
 }
 
 function buildStockVocabulary(stock: FilmStock): StockVocabulary {
-  const brandTokens = [stock.brand, ...stock.brandAliases].map(compactName);
+  const brandTokens = [stock.brand, ...stock.brandAliases].map(normalizeFilmName);
   const nameTokens = [stock.model, ...stock.aliases, String(stock.iso)].flatMap(listTokens);
   const fillerWords = [...GENERIC_WORDS, ...WORDS_BY_KIND[stock.kind]].filter(
     (word) => !nameTokens.includes(word),
@@ -85,7 +85,8 @@ function buildStockVocabulary(stock: FilmStock): StockVocabulary {
       .map((token) => (brandTokens.includes(token) ? stock.brand : token));
   }
 
-  const getTokens = (name: string): string[] => tokenizeName(compactName(name)) ?? listTokens(name);
+  const getTokens = (name: string): string[] =>
+    tokenizeName(normalizeFilmName(name)) ?? listTokens(name);
   return {
     stock,
     tokenizeName,

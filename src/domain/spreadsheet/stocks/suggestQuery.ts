@@ -3,7 +3,7 @@ import { catalogStocks } from '../../stocks/stock';
 import type { FilmName } from '../importTypes';
 import { normalizeBrand } from './customStockNames';
 
-/** Returns a catalog search that finds the relatives of `film`: its product line, else its brand. */
+/** Returns a catalog search that finds stocks similar to `film`: its product line, else its brand. */
 export function suggestQuery(film: FilmName): string {
   const { brand, model } = normalizeBrand(film);
   const [productLine = ''] = model.split(' ');
