@@ -1,4 +1,4 @@
-export type RuleErrorCode =
+type RuleErrorCode =
   | 'recordMissing'
   | 'stageChanged'
   | 'cameraUnavailable'

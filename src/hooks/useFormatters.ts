@@ -5,7 +5,7 @@ import { useAppSelector } from '../store/hooks';
 import { selectSettings } from '../store/selectors';
 import { formatMoney } from '../utils/money';
 
-export interface Formatters {
+interface Formatters {
   /** Formats cents in the collection's currency; "—" for null. */
   formatPrice: (cents: number | null) => string;
   /** Formats a calendar date, or the local date of an instant; "—" for null. */

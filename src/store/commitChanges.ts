@@ -4,7 +4,7 @@ import type { ChangeContext, ChangeSet, Collection } from '../domain/collection'
 import { changesCommitted } from './collectionSlice';
 import type { AppThunk } from './types';
 
-export type ChangePlanner = (
+type ChangePlanner = (
   collection: Collection,
   context: ChangeContext & { connection: SqlConnection },
 ) => ChangeSet | Promise<ChangeSet>;

@@ -1,6 +1,6 @@
 import type { FilmColors, FilmLayout } from '../filmLayouts';
 
-export interface FilmDesign {
+interface FilmDesign {
   stockId: string;
   layout: FilmLayout;
   colors: FilmColors;

@@ -6,7 +6,7 @@ import type { Roll } from './roll';
 import type { RollPurchase } from './rollForms';
 import { CLEARED_FIELDS_BY_STEP } from './stageFields';
 
-export function assertRollCountWithinLimit(rollCount: number): void {
+function assertRollCountWithinLimit(rollCount: number): void {
   if (rollCount > MAX_ROLL_COUNT) {
     throw new RuleError('tooManyRolls', `rollCount is ${rollCount}, limit is ${MAX_ROLL_COUNT}`);
   }

@@ -4,7 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { getCalendarDate } from '../../utils/dates';
 import type { Roll } from './roll';
 
-export type ExpiryStatus = 'fresh' | 'expiring' | 'expired';
+type ExpiryStatus = 'fresh' | 'expiring' | 'expired';
 
 /** The calendar dates between which an expiry is within the reminder lead time. */
 export interface ExpiryWindow {

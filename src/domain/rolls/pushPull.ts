@@ -1,6 +1,6 @@
 const THIRDS = ['', '⅓', '⅔'];
 
-export interface PushPull {
+interface PushPull {
   direction: 'push' | 'pull';
   /** Signed stops, such as "+2" or "−⅔". */
   stops: string;

@@ -12,7 +12,7 @@ import {
 } from './stageFields';
 import { computeStepInstant } from './stepDates';
 
-export interface LoadParameters {
+interface LoadParameters {
   camera: Gear;
   lens: Gear | null;
   exposures: number;

@@ -5,7 +5,7 @@ import { RuleError } from '../RuleError';
 import type { Roll } from './roll';
 import type { RollStep } from './stageFields';
 
-export interface StepDateRange {
+interface StepDateRange {
   minDate: string | null;
   maxDate: string;
 }

@@ -4,7 +4,7 @@ import { matchNames, type NameMatch } from './matchNames';
 import { isDescriptive, isFragment } from './nameTokens';
 import type { IndexedStock, StockName } from './stockIndex';
 
-export interface ScoredStock {
+interface ScoredStock {
   stock: FilmStock;
   /** 0 when the text does not identify the stock, or contradicts it. */
   score: number;

@@ -3,7 +3,7 @@ import { MAX_EXPIRY_YEARS_AHEAD, MIN_EXPIRY_YEAR } from '../../limits';
 import type { CellFailure, CellResult, DateOrder } from '../importTypes';
 import { listDateParts, type DateParts } from './dateParts';
 
-export interface DateContext {
+interface DateContext {
   now: Date;
   /** The orders that the file leaves possible. */
   dateOrders: readonly DateOrder[];

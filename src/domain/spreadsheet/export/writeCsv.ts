@@ -6,7 +6,7 @@ import { escapeText } from '../textEscaping';
 const BYTE_ORDER_MARK = '\ufeff';
 
 /** `getText` yields text that must stay text; `getValue` a number or a date to be converted. */
-export type CsvColumn<Item> = { header: string } & (
+type CsvColumn<Item> = { header: string } & (
   { getText: (item: Item) => string | null } | { getValue: (item: Item) => string | number | null }
 );
 
