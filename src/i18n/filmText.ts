@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { FilmFormat } from '../domain/formats';
 import { computePushPull } from '../domain/rolls/pushPull';
 import type { Roll } from '../domain/rolls/roll';
+import type { StockSummary } from '../domain/rolls/summarizeStock';
 import { getFilmType } from '../domain/stocks/filmType';
 import type { Stock } from '../domain/stocks/stock';
 
@@ -23,7 +24,7 @@ export function formatProcess(t: TFunction, { process, kind }: Stock): string | 
 }
 
 export function formatFilmFormats(t: TFunction, formats: readonly FilmFormat[]): string {
-  return formats.map((format) => t(`filmFormats.${format}`)).join(t('film.listSeparator'));
+  return formats.map((format) => t(`filmFormats.${format}`)).join(t('common.listSeparator'));
 }
 
 export function formatPushPull(
@@ -43,4 +44,14 @@ export function formatQuantity(t: TFunction, count: number, isSheetFilm: boolean
 export function formatFilmCount(t: TFunction, rolls: readonly Roll[]): string {
   const isSheetFilm = rolls.length > 0 && rolls.every((roll) => roll.format === 'sheet');
   return formatQuantity(t, rolls.length, isSheetFilm);
+}
+
+/** Formats "12 rolls", "25 sheets" or "12 rolls and 25 sheets"; null when both counts are 0. */
+export function formatRollsAndSheets(
+  t: TFunction,
+  { rollCount, sheetCount }: StockSummary,
+): string | null {
+  const rolls = rollCount > 0 ? t('common.rollCount', { count: rollCount }) : null;
+  const sheets = sheetCount > 0 ? t('common.sheetCount', { count: sheetCount }) : null;
+  return rolls && sheets ? t('common.rollsAndSheets', { rolls, sheets }) : (rolls ?? sheets);
 }

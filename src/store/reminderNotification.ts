@@ -4,6 +4,7 @@ import type { Language } from '../domain/settings/settings';
 import { getStock, type StocksById } from '../domain/stocks/stock';
 import { i18n } from '../i18n';
 import { formatCalendarDate } from '../i18n/dateFormats';
+import { formatRollsAndSheets } from '../i18n/filmText';
 import type { LocalNotification } from '../services/notifications/NotificationScheduler';
 import { groupBy } from '../utils/collections';
 
@@ -17,15 +18,6 @@ export function createReminderNotification(
 ): LocalNotification {
   const t = i18n.getFixedT(language);
 
-  function formatAmount(): string {
-    const { rollCount, sheetCount } = summarizeStock(rolls);
-    const rollText = t('common.rollCount', { count: rollCount });
-    if (sheetCount === 0) return rollText;
-    const sheetText = t('common.sheetCount', { count: sheetCount });
-    if (rollCount === 0) return sheetText;
-    return t('reminders.rollsAndSheets', { rolls: rollText, sheets: sheetText });
-  }
-
   function formatFilms(): string {
     const groups = [...groupBy(rolls, (roll) => roll.stockId).values()];
     const films = groups
@@ -35,15 +27,16 @@ export function createReminderNotification(
         const { name } = getStock(stocksById, group[0].stockId);
         return group.length > 1 ? `${name} ×${group.length}` : name;
       })
-      .join(t('reminders.filmSeparator'));
+      .join(t('common.listSeparator'));
     const unnamedCount = groups.length - MAX_NAMED_FILM_COUNT;
     return unnamedCount > 0 ? t('reminders.moreFilms', { films, count: unnamedCount }) : films;
   }
 
+  const amount = formatRollsAndSheets(t, summarizeStock(rolls));
   const date = formatCalendarDate(expiry, 'date', language);
   return {
     id,
-    title: t('reminders.title', { count: rolls.length, amount: formatAmount(), date }),
+    title: t('reminders.title', { count: rolls.length, amount, date }),
     body: formatFilms(),
   };
 }

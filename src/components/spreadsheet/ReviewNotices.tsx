@@ -44,7 +44,7 @@ export function ReviewNotices({ review }: { review: SpreadsheetReview }): ReactN
           tone="neutral"
           message={t('spreadsheet.review.ignoredColumns', {
             count: ignoredColumns.length,
-            columns: ignoredColumns.join(t('spreadsheet.review.listSeparator')),
+            columns: ignoredColumns.join(t('common.listSeparator')),
           })}
         />
       )}

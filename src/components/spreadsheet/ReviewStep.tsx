@@ -1,14 +1,13 @@
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { StockSummary } from '../../domain/rolls/summarizeStock';
 import type { StockChoices } from '../../domain/spreadsheet/importReview';
 import type { FilmName } from '../../domain/spreadsheet/importTypes';
 import { useImportSubmit } from '../../hooks/spreadsheet/useImportSubmit';
 import { useSpreadsheetReview } from '../../hooks/spreadsheet/useSpreadsheetReview';
 import type { Spreadsheet } from '../../hooks/spreadsheet/useSpreadsheetSource';
 import { useFormatters } from '../../hooks/useFormatters';
+import { formatRollsAndSheets } from '../../i18n/filmText';
 import { AppBar } from '../common/AppBar';
 import { AppButton } from '../common/AppButton';
 import { KeyFigures, type KeyFigure } from '../common/KeyFigures';
@@ -20,15 +19,6 @@ interface ReviewStepProps {
   choices: StockChoices | undefined;
   onChangeMatch: (film: FilmName) => void;
   onStartOver: () => void;
-}
-
-/** Returns "12 rolls", "25 sheets" or both; null when there are neither. */
-function formatItems(t: TFunction, { rollCount, sheetCount }: StockSummary): string | null {
-  const rolls = rollCount > 0 ? t('common.rollCount', { count: rollCount }) : null;
-  const sheets = sheetCount > 0 ? t('common.sheetCount', { count: sheetCount }) : null;
-  return rolls && sheets
-    ? t('spreadsheet.review.importBoth', { rolls, sheets })
-    : (rolls ?? sheets);
 }
 
 export function ReviewStep({
@@ -43,7 +33,7 @@ export function ReviewStep({
   const { submitImport, isImporting } = useImportSubmit(choices !== undefined);
 
   const { summary, excludedRowCount, includedRows } = review;
-  const items = formatItems(t, summary);
+  const items = formatRollsAndSheets(t, summary);
   const listNonZeroFigure = (label: string, count: number): KeyFigure[] =>
     count > 0 ? [{ label, value: String(count) }] : [];
   const figures = [

@@ -20,7 +20,7 @@ export function useBackupFormatters(): BackupFormatters {
       [...RECORD_LISTS, 'frames' as const]
         .filter((list) => counts[list] > 0)
         .map((list) => t(`backup.counts.${list}`, { count: counts[list] }))
-        .join(t('backup.counts.separator')) || t('backup.counts.none'),
+        .join(t('common.listSeparator')) || t('backup.counts.none'),
     formatLastExport: (lastExportAt) =>
       lastExportAt === null
         ? t('backup.neverExported')

@@ -13,7 +13,6 @@ export const backup = {
     customStocks_other: '{{count}}\u00a0custom stocks',
     frames_one: '{{count}}\u00a0logged frame',
     frames_other: '{{count}}\u00a0logged frames',
-    separator: ', ',
     none: 'No records',
   },
   export: {

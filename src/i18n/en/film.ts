@@ -5,7 +5,6 @@ export const film = {
   developedAndScanned: 'Developed and scanned',
   finished: '{{name}} finished',
   identify: 'Identify a film box',
-  listSeparator: ', ',
   loadAnother: 'Load another',
   pull: 'Pull {{stops}}',
   push: 'Push {{stops}}',

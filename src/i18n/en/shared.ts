@@ -36,6 +36,8 @@ export const shared = {
     rollCount_other: '{{count}} rolls',
     sheetCount_one: '{{count}} sheet',
     sheetCount_other: '{{count}} sheets',
+    rollsAndSheets: '{{rolls}} and {{sheets}}',
+    listSeparator: ', ',
   },
   tabs: { Film: 'Film', Gear: 'Gear', Stats: 'Stats', Tools: 'Tools', Settings: 'Settings' },
   stages: { in_stock: 'In stock', loaded: 'Loaded', finished: 'Finished', developed: 'Developed' },

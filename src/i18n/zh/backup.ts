@@ -11,7 +11,6 @@ export const backup: ChineseStrings<typeof english> = {
     gear_other: '{{count}}\u00a0件器材',
     customStocks_other: '{{count}}\u00a0款自定义胶卷',
     frames_other: '{{count}}\u00a0条拍摄记录',
-    separator: '、',
     none: '没有记录',
   },
   export: {

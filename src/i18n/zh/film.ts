@@ -8,7 +8,6 @@ export const film: ChineseStrings<typeof english> = {
   developedAndScanned: '冲洗并扫描',
   finished: '{{name}} 已拍完',
   identify: '拍照识别胶卷',
-  listSeparator: '、',
   loadAnother: '再装一卷',
   pull: '减感 {{stops}}',
   push: '迫冲 {{stops}}',

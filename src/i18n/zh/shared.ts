@@ -36,6 +36,8 @@ export const shared: ChineseStrings<typeof english> = {
     dayCount_other: '{{count}} 天',
     rollCount_other: '{{count}} 卷',
     sheetCount_other: '{{count}} 张',
+    rollsAndSheets: '{{rolls}}和 {{sheets}}',
+    listSeparator: '、',
   },
   tabs: { Film: '胶卷', Gear: '器材', Stats: '统计', Tools: '工具', Settings: '设置' },
   stages: { in_stock: '库存中', loaded: '已装卷', finished: '已拍完', developed: '已冲扫' },
