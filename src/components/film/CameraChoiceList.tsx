@@ -6,6 +6,7 @@ import { getGearName } from '../../domain/gear/gear';
 import type { CameraChoice } from '../../domain/rolls/rankCameras';
 import { getShortStockName } from '../../domain/stocks/stock';
 import type { CameraChoices } from '../../hooks/film/useCameraChoices';
+import { formatGearFacts } from '../../i18n/gearText';
 import { useAppSelector } from '../../store/hooks';
 import { selectStock } from '../../store/selectors';
 import { spacing } from '../../styles/metrics';
@@ -16,7 +17,6 @@ import { Notice } from '../common/Notice';
 import { SelectionMark } from '../common/SelectionMark';
 import { GearCover } from '../covers/GearCover';
 import { Field } from '../forms/Field';
-import { formatGearFacts } from '../gear/gearLabels';
 
 const INITIAL_CAMERA_COUNT = 3;
 
@@ -41,7 +41,7 @@ function CameraChoiceCard({ choice, isSelected, onPress }: CameraChoiceCardProps
         isSelected={isSelected}
         cover={<GearCover gear={camera} size={44} />}
         title={getGearName(camera)}
-        subtitle={formatGearFacts(camera, t)}
+        subtitle={formatGearFacts(t, camera)}
         badges={
           loadedStock && (
             <Badge

@@ -6,12 +6,12 @@ import { Text, TouchableRipple } from 'react-native-paper';
 
 import { getGearName, type Gear } from '../../domain/gear/gear';
 import { useFormatters } from '../../hooks/useFormatters';
+import { formatGearFacts } from '../../i18n/gearText';
 import { COMPACT_FONT_SCALE, spacing } from '../../styles/metrics';
 import { Card } from '../common/Card';
 import { SecondaryText } from '../common/SecondaryText';
 import { GearCover } from '../covers/GearCover';
 import { GearBadges } from './GearBadges';
-import { formatGearFacts } from './gearLabels';
 
 const MIN_NAME_WIDTH = 104;
 
@@ -46,7 +46,7 @@ export const GearCard = memo(function GearCard({ gear }: { gear: Gear }): ReactN
                 {formatPrice(gear.purchasePriceCents)}
               </Text>
             </View>
-            <SecondaryText numberOfLines={2}>{formatGearFacts(gear, t)}</SecondaryText>
+            <SecondaryText numberOfLines={2}>{formatGearFacts(t, gear)}</SecondaryText>
             <View style={styles.badges}>
               <GearBadges gear={gear} />
             </View>

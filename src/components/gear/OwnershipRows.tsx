@@ -7,11 +7,11 @@ import { getGearName, type Gear } from '../../domain/gear/gear';
 import type { TimeOwned } from '../../domain/gear/ownership';
 import { computeGainCents } from '../../domain/gear/resale';
 import { useFormatters } from '../../hooks/useFormatters';
+import { formatTimeOwned } from '../../i18n/gearText';
 import { spacing } from '../../styles/metrics';
 import { Card } from '../common/Card';
 import { DetailRows } from '../common/DetailRows';
 import { SectionLabel } from '../common/SectionLabel';
-import { formatTimeOwned } from './gearLabels';
 
 /** The app bar may truncate a longer name. */
 const MAX_TITLE_LENGTH = 16;
@@ -42,7 +42,7 @@ export function OwnershipRows({ gear, timeOwned }: OwnershipRowsProps): ReactNod
             label: t(isLoss ? 'gear.detail.loss' : 'gear.detail.gain'),
             value: gainCents === null ? null : formatPrice(Math.abs(gainCents)),
           },
-          { label: t('gear.detail.timeOwned'), value: timeOwned && formatTimeOwned(timeOwned, t) },
+          { label: t('gear.detail.timeOwned'), value: timeOwned && formatTimeOwned(t, timeOwned) },
           {
             label: t('gear.fields.format'),
             value: gear.format && t(`gear.formats.${gear.format}`),

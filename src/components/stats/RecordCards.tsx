@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { getGearName } from '../../domain/gear/gear';
 import { useFocusedSelector } from '../../hooks/stats/useFocusedSelector';
 import { useFormatters } from '../../hooks/useFormatters';
+import { formatTimeOwned } from '../../i18n/gearText';
 import { selectGearRecords, selectMostShotStock } from '../../store/statsSelectors';
 import { FilmCover } from '../covers/FilmCover';
 import { GearCover } from '../covers/GearCover';
 import { CardSection } from '../gear/CardSection';
-import { formatTimeOwned } from '../gear/gearLabels';
 import { RecordCard } from './RecordCard';
 
 const COVER_SIZE = 52;
@@ -38,7 +38,7 @@ export function RecordCards(): ReactNode {
           cover={<GearCover gear={longestOwned.gear} size={COVER_SIZE} />}
           label={t('stats.records.longestOwned')}
           name={getGearName(longestOwned.gear)}
-          figure={formatTimeOwned(longestOwned.timeOwned, t)}
+          figure={formatTimeOwned(t, longestOwned.timeOwned)}
           onPress={() => navigation.navigate('GearDetail', { gearId: longestOwned.gear.id })}
         />
       )}

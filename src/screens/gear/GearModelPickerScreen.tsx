@@ -9,9 +9,9 @@ import { ItemCard } from '../../components/common/ItemCard';
 import { ListToolbar } from '../../components/common/ListToolbar';
 import { Screen } from '../../components/common/Screen';
 import { GearCover } from '../../components/covers/GearCover';
-import { formatGearFacts } from '../../components/gear/gearLabels';
 import { getGearName } from '../../domain/gear/gear';
 import { searchGearModels } from '../../domain/gear/modelSearch';
+import { formatGearFacts } from '../../i18n/gearText';
 import type { ModelChoice } from '../../navigation/routes/gearRoutes';
 import type { StackScreenProps } from '../../navigation/types';
 import { groupBy } from '../../utils/collections';
@@ -73,7 +73,7 @@ export function GearModelPickerScreen({
             <ItemCard
               cover={<GearCover gear={{ ...model, modelId: model.id }} size={52} />}
               title={getGearName(model)}
-              subtitle={formatGearFacts(model, t)}
+              subtitle={formatGearFacts(t, model)}
               onPress={() => returnChoice({ modelId: model.id })}
             />
           )}

@@ -1,14 +1,14 @@
 import type { TFunction } from 'i18next';
 
-import { getFilmFormatOfCamera } from '../../domain/formats';
-import type { Gear } from '../../domain/gear/gear';
-import type { TimeOwned } from '../../domain/gear/ownership';
-import { joinFacts } from '../../utils/text';
+import { getFilmFormatOfCamera } from '../domain/formats';
+import type { Gear } from '../domain/gear/gear';
+import type { TimeOwned } from '../domain/gear/ownership';
+import { joinFacts } from '../utils/text';
 
 /** Formats format and mount ("120 · 6×7 · Mamiya RB67"), or the type when neither is known. */
 export function formatGearFacts(
-  { type, format, mount }: Pick<Gear, 'type' | 'format' | 'mount'>,
   t: TFunction,
+  { type, format, mount }: Pick<Gear, 'type' | 'format' | 'mount'>,
 ): string {
   const isMediumFormat = format !== null && getFilmFormatOfCamera(format) === '120';
   const facts = joinFacts([
@@ -19,7 +19,7 @@ export function formatGearFacts(
   return facts || t(`gear.types.${type}`);
 }
 
-export function formatTimeOwned({ years, months, totalDays }: TimeOwned, t: TFunction): string {
+export function formatTimeOwned(t: TFunction, { years, months, totalDays }: TimeOwned): string {
   if (years > 0 && months > 0) return t('gear.duration.yearsAndMonths', { years, months });
   if (years > 0) return t('gear.duration.years', { count: years });
   if (months > 0) return t('gear.duration.months', { count: months });
