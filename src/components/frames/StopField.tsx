@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
+import { STEPS_PER_STOP } from '../../domain/exposure/exposureScales';
 import type { FrameExposure } from '../../domain/frames/frame';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { ChipGrid } from '../forms/ChipGrid';
@@ -27,7 +28,10 @@ export function StopField({
   const selectedLabel = field.value === null ? null : formatValue(field.value);
   const options = stops
     .map(({ index, value }) => ({ index, value, label: formatValue(value) }))
-    .filter((stop) => showsThirdStops || stop.index % 3 === 0 || stop.label === selectedLabel);
+    .filter(
+      (stop) =>
+        showsThirdStops || stop.index % STEPS_PER_STOP === 0 || stop.label === selectedLabel,
+    );
   const selectedValue = options.find((stop) => stop.label === selectedLabel)?.value;
 
   return (

@@ -1,4 +1,4 @@
-const THIRDS = ['', '⅓', '⅔'];
+import { formatStopOffset, STEPS_PER_STOP } from '../exposure/exposureScales';
 
 interface PushPull {
   direction: 'push' | 'pull';
@@ -9,11 +9,7 @@ interface PushPull {
 /** Compares the shot ISO with the box speed, to a third of a stop. Null when they agree. */
 export function computePushPull(boxIso: number | null, shotIso: number | null): PushPull | null {
   if (!boxIso || !shotIso) return null;
-  const thirdCount = Math.round(3 * Math.abs(Math.log2(shotIso / boxIso)));
-  if (thirdCount === 0) return null;
-
-  const magnitude = `${Math.floor(thirdCount / 3) || ''}${THIRDS[thirdCount % 3]}`;
-  return shotIso > boxIso
-    ? { direction: 'push', stops: `+${magnitude}` }
-    : { direction: 'pull', stops: `−${magnitude}` };
+  const stops = Math.log2(shotIso / boxIso);
+  if (Math.round(Math.abs(stops) * STEPS_PER_STOP) === 0) return null;
+  return { direction: stops > 0 ? 'push' : 'pull', stops: formatStopOffset(stops) };
 }
