@@ -1,3 +1,4 @@
+import { computeLuminance, linearizeLevel } from '../../utils/luminance';
 import { computeIncidentEv100 } from './computeEv100';
 
 export type MeterSource = 'reflected' | 'incident' | 'scene';
@@ -32,23 +33,17 @@ const MIN_CLIPPED_LEVEL = 250;
 const MAX_BLACK_LEVEL = 8;
 const MAX_CLIPPED_SHARE = 0.25;
 
-/** Converts an sRGB level (0 to 255) to linear light (0 to 1). */
-function linearizeLevel(level: number): number {
-  const encoded = level / 255;
-  return encoded <= 0.04045 ? encoded / 12.92 : ((encoded + 0.055) / 1.055) ** 2.4;
-}
-
-function computeLuminances(rgbaPixels: Uint8Array): number[] {
+function listLuminances(rgbaPixels: Uint8Array): number[] {
   return Array.from({ length: rgbaPixels.length / CHANNEL_COUNT }, (_, pixelIndex) => {
     const readChannel = (channel: number): number =>
-      linearizeLevel(rgbaPixels[pixelIndex * CHANNEL_COUNT + channel] ?? 0);
-    return 0.2126 * readChannel(0) + 0.7152 * readChannel(1) + 0.0722 * readChannel(2);
+      rgbaPixels[pixelIndex * CHANNEL_COUNT + channel] ?? 0;
+    return computeLuminance(readChannel(0), readChannel(1), readChannel(2));
   });
 }
 
 /** Meters the spot `rgbaPixels` of a capture whose exposure was `frameEv100`. */
 export function computeSpotReading(frameEv100: number, rgbaPixels: Uint8Array): MeterReading {
-  const luminances = computeLuminances(rgbaPixels);
+  const luminances = listLuminances(rgbaPixels);
   const clippedLuminance = linearizeLevel(MIN_CLIPPED_LEVEL);
   const clippedCount = luminances.filter((luminance) => luminance >= clippedLuminance).length;
   if (clippedCount > MAX_CLIPPED_SHARE * luminances.length) return { status: 'spotClipped' };

@@ -1,3 +1,4 @@
+import { computeLuminance } from '../../utils/luminance';
 import { normalizeSearchText } from '../../utils/text';
 
 export const WHITE = '#FFFFFF';
@@ -33,13 +34,8 @@ export function deriveColor(name: string): string {
 
 /** Returns the WCAG relative luminance of `color` (#RRGGBB). */
 function getLuminance(color: string): number {
-  const readLinearChannel = (offset: number): number => {
-    const value = parseInt(color.slice(offset, offset + 2), 16) / 255;
-    return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
-  };
-  return (
-    0.2126 * readLinearChannel(1) + 0.7152 * readLinearChannel(3) + 0.0722 * readLinearChannel(5)
-  );
+  const readChannel = (offset: number): number => parseInt(color.slice(offset, offset + 2), 16);
+  return computeLuminance(readChannel(1), readChannel(3), readChannel(5));
 }
 
 /** Returns the WCAG contrast ratio (1 to 21) of two #RRGGBB colors. */
