@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FrameExposure } from '../../domain/frames/frame';
+import { isRollFull } from '../../domain/frames/frameLog';
 import { useLogFrame } from '../../hooks/film/useLogFrame';
 import { useAppSelector } from '../../store/hooks';
 import type { MeterRoll } from '../../store/meterSelectors';
@@ -18,13 +19,13 @@ export function LogExposureButton({ roll, exposure }: LogExposureButtonProps): R
   const { t } = useTranslation();
   const logFrame = useLogFrame();
   const frameCount = useAppSelector((state) => selectFrameCount(state, roll.id));
-  const isRollFull = frameCount >= (roll.exposures ?? 0);
+  const isFull = isRollFull(roll, frameCount);
 
   return (
     <AppButton
       variant="outlined"
-      label={isRollFull ? t('meter.rollFull') : t('meter.logFrame', { number: frameCount + 1 })}
-      isDisabled={isRollFull || !exposure}
+      label={isFull ? t('meter.rollFull') : t('meter.logFrame', { number: frameCount + 1 })}
+      isDisabled={isFull || !exposure}
       onPress={() => exposure && logFrame(roll.id, exposure)}
     />
   );

@@ -4,8 +4,12 @@ import type { Roll } from '../rolls/roll';
 import { RuleError } from '../RuleError';
 import type { Frame, FrameEdit, FrameExposure } from './frame';
 
+export function isRollFull(roll: Pick<Roll, 'exposures'>, frameCount: number): boolean {
+  return frameCount >= (roll.exposures ?? 0);
+}
+
 export function canLogFrame(roll: Roll, frameCount: number): boolean {
-  return roll.stage === 'loaded' && frameCount < (roll.exposures ?? 0);
+  return roll.stage === 'loaded' && !isRollFull(roll, frameCount);
 }
 
 /** Appends the next frame. It takes `exposure` when given, else the previous frame's settings. */
@@ -18,7 +22,7 @@ export function appendFrame(
   if (roll.stage !== 'loaded') {
     throw new RuleError('stageChanged', `Cannot log a frame: roll ${roll.id} is "${roll.stage}"`);
   }
-  if (!canLogFrame(roll, frames.length)) {
+  if (isRollFull(roll, frames.length)) {
     throw new RuleError('rollFull', `Roll ${roll.id} has all of its ${roll.exposures} frames`);
   }
 

@@ -1,16 +1,16 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useShowSnackbar } from '../../context/SnackbarContext';
 import type { ChangeSet } from '../../domain/collection';
 import type { ReviewRow } from '../../domain/spreadsheet/importReview';
-import type { StackScreenProps } from '../../navigation/types';
 import { useAppDispatch } from '../../store/hooks';
 import { importRows, undoImport } from '../../store/spreadsheetThunks';
 import { useActionRunner } from '../useActionRunner';
 import { useConfirmDiscard } from '../useConfirmDiscard';
 import { useShowUndo } from '../useShowUndo';
+import { useStackNavigation } from '../useStackNavigation';
 
 interface ImportSubmit {
   submitImport: (rows: readonly ReviewRow[], successMessage: string) => Promise<void>;
@@ -20,7 +20,7 @@ interface ImportSubmit {
 /** Imports once, then shows the Film list with Undo. Leaving with `hasChanges` asks first. */
 export function useImportSubmit(hasChanges: boolean): ImportSubmit {
   const { t } = useTranslation();
-  const navigation = useNavigation<StackScreenProps<'SpreadsheetImport'>['navigation']>();
+  const navigation = useStackNavigation();
   const dispatch = useAppDispatch();
   const confirmDiscard = useConfirmDiscard();
   const showSnackbar = useShowSnackbar();

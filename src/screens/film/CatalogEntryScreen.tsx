@@ -9,7 +9,7 @@ import { DetailRows } from '../../components/common/DetailRows';
 import { Screen } from '../../components/common/Screen';
 import { StockDescription } from '../../components/film/StockDescription';
 import { StockHeader } from '../../components/film/StockHeader';
-import { hasReachedStage } from '../../domain/rolls/stageFields';
+import { isShotRoll } from '../../domain/stats/shooting';
 import { useChooseStock } from '../../hooks/film/useChooseStock';
 import { useDeleteCustomStock } from '../../hooks/film/useDeleteCustomStock';
 import {
@@ -39,7 +39,7 @@ export function CatalogEntryScreen({
 
   const catalogEntry = findFilmStock(stockId);
   const rollsInStock = stockRolls.filter((roll) => roll.stage === 'in_stock');
-  const shotRolls = stockRolls.filter((roll) => hasReachedStage(roll, 'finished'));
+  const shotRolls = stockRolls.filter(isShotRoll);
   const editAction = {
     icon: 'pencil-outline',
     label: t('common.edit'),

@@ -7,10 +7,8 @@ import { computeRotationDegrees, UPRIGHT_GRAVITY } from '../../domain/camera/cap
 import { createDeviceImageService } from '../images/createDeviceImageService';
 import { replaceWithReducedCopy } from '../images/replaceWithReducedCopy';
 import { createDeviceSensorService } from '../sensors/createDeviceSensorService';
+import { RECOGNITION_IMAGE_SIDE } from '../textRecognizer/TextRecognizer';
 import type { CameraPreviewProps, CapturedPhoto } from './CameraService';
-
-/** In pixels; enough for text recognition. */
-const MAX_CAPTURE_SIDE = 2000;
 
 const images = createDeviceImageService();
 const sensors = createDeviceSensorService();
@@ -43,7 +41,7 @@ export function DeviceCameraPreview({
     const { uri, width, height } = await replaceWithReducedCopy(
       images,
       picture.uri,
-      MAX_CAPTURE_SIDE,
+      RECOGNITION_IMAGE_SIDE,
     );
     const rotationDegrees = computeRotationDegrees({ width, height }, gravity);
     return { uri, width, height, rotationDegrees, exif: normalizeExif(picture.exif) };

@@ -1,9 +1,7 @@
 import { findDecodeError } from '../../domain/split/imageSize';
 import type { ImageService, PickedImage } from '../images/ImageService';
 import { replaceWithReducedCopy } from '../images/replaceWithReducedCopy';
-import type { TextRecognizer } from './TextRecognizer';
-
-const MAX_LONG_SIDE = 2000;
+import { type TextRecognizer, RECOGNITION_IMAGE_SIDE } from './TextRecognizer';
 
 /** Returns the lines of text in a picked image, and deletes its file. */
 export async function recognizePickedImage(
@@ -17,6 +15,6 @@ export async function recognizePickedImage(
   }
 
   // The iOS recognizer ignores the EXIF orientation, so it needs upright pixels.
-  const copy = await replaceWithReducedCopy(images, uri, MAX_LONG_SIDE);
+  const copy = await replaceWithReducedCopy(images, uri, RECOGNITION_IMAGE_SIDE);
   return textRecognizer.recognizeText(copy.uri).finally(() => images.deleteImage(copy.uri));
 }
