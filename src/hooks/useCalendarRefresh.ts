@@ -1,13 +1,13 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { useServices } from '../context/ServicesContext';
 import { appActivated, dateChanged } from '../store/calendarSlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectToday } from '../store/selectors';
 import { getCalendarDate } from '../utils/dates';
+import { subscribeToForeground } from './subscribeToForeground';
 
 /** Updates today's date in the store on each return to the foreground, and at midnight. */
 export function useCalendarRefresh(): void {
@@ -15,12 +15,10 @@ export function useCalendarRefresh(): void {
   const { getNow } = useServices();
   const today = useAppSelector(selectToday);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') dispatch(appActivated(getCalendarDate(getNow())));
-    });
-    return () => subscription.remove();
-  }, [dispatch, getNow]);
+  useEffect(
+    () => subscribeToForeground(() => dispatch(appActivated(getCalendarDate(getNow())))),
+    [dispatch, getNow],
+  );
 
   useEffect(() => {
     const now = getNow();

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import type { PermissionState } from '../../services/permissionState';
+import { subscribeToForeground } from '../subscribeToForeground';
 
 interface CameraPermission {
   status: 'checking' | 'notAsked' | 'denied' | 'granted';
@@ -20,10 +20,7 @@ export function useCameraPermission(): CameraPermission {
       camera.getPermission().then(setPermission, () => setPermission('askable'));
     }
     checkPermission();
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') checkPermission();
-    });
-    return () => subscription.remove();
+    return subscribeToForeground(checkPermission);
   }, [camera]);
 
   async function requestPermission(): Promise<void> {

@@ -1,11 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import type { PermissionState } from '../../services/permissionState';
 import { useAppDispatch } from '../../store/hooks';
 import { notificationPermissionChanged } from '../../store/reminderListener';
+import { subscribeToForeground } from '../subscribeToForeground';
 
 interface NotificationPermission {
   /** Null until the first read completes. */
@@ -28,11 +28,9 @@ export function useNotificationPermission(): NotificationPermission {
 
   useFocusEffect(
     useCallback(() => {
-      void storePermission(notifications.getPermission());
-      const subscription = AppState.addEventListener('change', (appState) => {
-        if (appState === 'active') void storePermission(notifications.getPermission());
-      });
-      return () => subscription.remove();
+      const checkPermission = (): void => void storePermission(notifications.getPermission());
+      checkPermission();
+      return subscribeToForeground(checkPermission);
     }, [notifications, storePermission]),
   );
 
