@@ -2,24 +2,24 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '../../context/DialogContext';
 import { useShowSnackbar } from '../../context/SnackbarContext';
 import { frameFormSchema, type Frame, type FrameEdit } from '../../domain/frames/frame';
 import { deleteFrame, editFrame } from '../../store/frameThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { useActionRunner } from '../useActionRunner';
+import { useConfirmDeletion } from '../useConfirmDeletion';
 import { useFormSubmit, type FormSubmit } from '../useFormSubmit';
 
 interface FrameForm extends FormSubmit {
   form: UseFormReturn<FrameEdit, unknown, FrameEdit>;
-  confirmDeletion: () => Promise<void>;
+  requestDeletion: () => Promise<void>;
 }
 
 export function useFrameForm(frame: Frame): FrameForm {
   const { rollId, frameNumber, fNumber, exposureSeconds, lensId, note } = frame;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const confirmAction = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const showSnackbar = useShowSnackbar();
   const { runAction } = useActionRunner();
 
@@ -32,19 +32,17 @@ export function useFrameForm(frame: Frame): FrameForm {
     showSnackbar(t('frames.saved', { frameNumber }));
   });
 
-  const confirmDeletion = (): Promise<void> =>
+  const requestDeletion = (): Promise<void> =>
     runAction(async () => {
-      const isConfirmed = await confirmAction({
-        title: t('frames.deleteTitle', { frameNumber }),
-        message: t('frames.deleteMessage'),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      });
+      const isConfirmed = await confirmDeletion(
+        t('frames.deleteTitle', { frameNumber }),
+        t('frames.deleteMessage'),
+      );
       if (!isConfirmed) return;
       await dispatch(deleteFrame(rollId, frameNumber));
       discardForm();
       showSnackbar(t('frames.deleted', { frameNumber }));
     });
 
-  return { form, confirmDeletion, ...submit };
+  return { form, requestDeletion, ...submit };
 }

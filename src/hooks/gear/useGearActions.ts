@@ -12,6 +12,7 @@ import { deleteGear, revertGearSale, sellGear } from '../../store/gearThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectStocksById } from '../../store/selectors';
 import { useActionRunner } from '../useActionRunner';
+import { useConfirmDeletion } from '../useConfirmDeletion';
 import { useShowUndo } from '../useShowUndo';
 
 interface GearActions {
@@ -27,6 +28,7 @@ export function useGearActions(gear: Gear, hasRolls: boolean): GearActions {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const confirmAction = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const showSnackbar = useShowSnackbar();
   const showUndo = useShowUndo();
   const { runAction } = useActionRunner();
@@ -60,12 +62,10 @@ export function useGearActions(gear: Gear, hasRolls: boolean): GearActions {
 
   async function requestDeletion(): Promise<void> {
     if (loadedRoll) return offerRollMove(loadedRoll, 'delete');
-    const isConfirmed = await confirmAction({
-      title: t('gear.detail.deleteTitle', { name }),
-      message: t(hasRolls ? 'gear.detail.deleteWithRollsMessage' : 'gear.detail.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmDeletion(
+      t('gear.detail.deleteTitle', { name }),
+      t(hasRolls ? 'gear.detail.deleteWithRollsMessage' : 'gear.detail.deleteMessage'),
+    );
     if (!isConfirmed) return;
     await runAction(async () => {
       await dispatch(deleteGear(gear.id));

@@ -26,7 +26,7 @@ import { MissingRecordScreen } from '../MissingRecordScreen';
 
 function FrameForm({ roll, frame }: { roll: Roll; frame: Frame }): ReactNode {
   const { t } = useTranslation();
-  const { form, submitForm, isSaving, confirmDeletion } = useFrameForm(frame);
+  const { form, submitForm, isSaving, requestDeletion } = useFrameForm(frame);
   const [showsThirdStops, setShowsThirdStops] = useState(false);
 
   return (
@@ -37,7 +37,7 @@ function FrameForm({ roll, frame }: { roll: Roll; frame: Frame }): ReactNode {
           <AppBar
             title={t('frames.frame', { frameNumber: frame.frameNumber })}
             actions={[
-              { icon: 'trash-can-outline', label: t('common.delete'), onPress: confirmDeletion },
+              { icon: 'trash-can-outline', label: t('common.delete'), onPress: requestDeletion },
             ]}
           />
         }
