@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { useCsvExport } from '../../hooks/spreadsheet/useCsvExport';
 import { useAppSelector } from '../../store/hooks';
@@ -9,18 +8,13 @@ import { selectExportRecordCount, type CsvExport } from '../../store/spreadsheet
 import { SCREEN_MARGIN, spacing } from '../../styles/metrics';
 import { BottomSheet } from '../common/BottomSheet';
 import { EmptyState } from '../common/EmptyState';
-import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { SecondaryText } from '../common/SecondaryText';
+import { ExportRow } from '../export/ExportRow';
 
 export type { CsvExport };
 
 const ILLUSTRATION_BY_KIND = { rolls: 'film', gear: 'gear', frames: 'frames' } as const;
-
-const ACTIONS = [
-  { action: 'share', icon: 'share-variant-outline' },
-  { action: 'save', icon: 'folder-outline' },
-] as const;
 
 interface ExportCsvSheetProps {
   csvExport: CsvExport;
@@ -30,7 +24,7 @@ interface ExportCsvSheetProps {
 export function ExportCsvSheet({ csvExport, onDismiss }: ExportCsvSheetProps): ReactNode {
   const { t } = useTranslation();
   const count = useAppSelector((state) => selectExportRecordCount(state, csvExport));
-  const { runningAction, hasFailed, exportFile } = useCsvExport(csvExport, onDismiss);
+  const { activeDestination, hasFailed, exportFile } = useCsvExport(csvExport, onDismiss);
   const title = t(`spreadsheet.export.titles.${csvExport.kind}`);
 
   if (count === 0) {
@@ -54,16 +48,18 @@ export function ExportCsvSheet({ csvExport, onDismiss }: ExportCsvSheetProps): R
         </SecondaryText>
         {hasFailed && <Notice tone="error" message={t('spreadsheet.export.failed')} />}
       </View>
-      {ACTIONS.map(({ action, icon }) => (
-        <ListRow
-          key={action}
-          icon={icon}
-          title={t(`spreadsheet.export.${action}`)}
-          description={t(`spreadsheet.export.${action}Hint`)}
-          trailing={runningAction === action ? <ActivityIndicator size={20} /> : undefined}
-          onPress={() => exportFile(action)}
-        />
-      ))}
+      <ExportRow
+        title={t('spreadsheet.export.share')}
+        destination="shareSheet"
+        activeDestination={activeDestination}
+        onExport={exportFile}
+      />
+      <ExportRow
+        title={t('spreadsheet.export.save')}
+        destination="directory"
+        activeDestination={activeDestination}
+        onExport={exportFile}
+      />
     </BottomSheet>
   );
 }

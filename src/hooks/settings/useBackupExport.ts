@@ -5,13 +5,12 @@ import { useAskChoice } from '../../context/DialogContext';
 import { useServices } from '../../context/ServicesContext';
 import { useShowSnackbar } from '../../context/SnackbarContext';
 import { BackupError } from '../../domain/backup/BackupError';
+import type { ExportDestination } from '../../services/files/FileService';
 import { createBackupFile } from '../../store/backupThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { useActionRunner } from '../useActionRunner';
 import { usePreference } from '../usePreference';
 import { useBackupFormatters } from './useBackupFormatters';
-
-type ExportDestination = 'shareSheet' | 'directory';
 
 interface BackupExport {
   lastExportAt: string | null;

@@ -4,17 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { useShowSnackbar } from '../../context/SnackbarContext';
 import { getExportLabels } from '../../i18n/exportLabels';
+import type { ExportDestination } from '../../services/files/FileService';
 import { useAppDispatch } from '../../store/hooks';
 import type { CsvExport } from '../../store/spreadsheetSelectors';
 import { createCsvFile } from '../../store/spreadsheetThunks';
 import { useActionRunner } from '../useActionRunner';
 
-type ExportAction = 'share' | 'save';
-
 interface CsvExporter {
-  runningAction: ExportAction | null;
+  activeDestination: ExportDestination | null;
   hasFailed: boolean;
-  exportFile: (action: ExportAction) => Promise<void>;
+  exportFile: (destination: ExportDestination) => Promise<void>;
 }
 
 /** `onExported` does not run when the export fails, or when the user chooses no directory. */
@@ -24,12 +23,12 @@ export function useCsvExport(csvExport: CsvExport, onExported: () => void): CsvE
   const { files } = useServices();
   const showSnackbar = useShowSnackbar();
   const { runAction, isRunning } = useActionRunner();
-  const [lastAction, setLastAction] = useState<ExportAction | null>(null);
+  const [lastDestination, setLastDestination] = useState<ExportDestination | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
 
-  async function writeFile(action: ExportAction): Promise<void> {
+  async function writeFile(destination: ExportDestination): Promise<void> {
     const file = await dispatch(createCsvFile(csvExport, getExportLabels(t)));
-    if (action === 'share') {
+    if (destination === 'shareSheet') {
       await files.shareTextFile(file);
       onExported();
     } else if (await files.saveTextFile(file)) {
@@ -38,13 +37,13 @@ export function useCsvExport(csvExport: CsvExport, onExported: () => void): CsvE
     }
   }
 
-  const exportFile = (action: ExportAction): Promise<void> =>
+  const exportFile = (destination: ExportDestination): Promise<void> =>
     runAction(async () => {
-      setLastAction(action);
+      setLastDestination(destination);
       setHasFailed(false);
       // The runner's snackbar would cover the sheet's buttons.
-      await writeFile(action).catch(() => setHasFailed(true));
+      await writeFile(destination).catch(() => setHasFailed(true));
     });
 
-  return { runningAction: isRunning ? lastAction : null, hasFailed, exportFile };
+  return { activeDestination: isRunning ? lastDestination : null, hasFailed, exportFile };
 }

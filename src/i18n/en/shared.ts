@@ -67,6 +67,10 @@ export const shared = {
         'Your collection was saved by a newer version. Update the app to open it. Nothing was changed.',
     },
   },
+  exportHints: {
+    shareSheet: 'Send it to a computer or another app',
+    directory: 'Choose where the file goes',
+  },
   errors: {
     saveFailed: 'Could not save. Nothing was changed. Please try again.',
     preferenceNotSaved: 'This choice could not be stored. It lasts until you close the app.',

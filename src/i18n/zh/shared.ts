@@ -66,6 +66,10 @@ export const shared: ChineseStrings<typeof english> = {
       message: '这些记录由更新的版本保存，更新应用后即可打开。数据没有任何改动。',
     },
   },
+  exportHints: {
+    shareSheet: '发送到电脑或其他应用',
+    directory: '自己选择保存位置',
+  },
   errors: {
     saveFailed: '保存失败，数据没有改动，请重试。',
     preferenceNotSaved: '这项选择未能保存，关闭应用后会失效。',

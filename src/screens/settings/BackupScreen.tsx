@@ -8,6 +8,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { SecondaryText } from '../../components/common/SecondaryText';
 import { SectionLabel } from '../../components/common/SectionLabel';
+import { ExportRow } from '../../components/export/ExportRow';
 import { Illustration } from '../../components/illustrations/Illustration';
 import { ImportReviewSheet } from '../../components/settings/ImportReviewSheet';
 import { RefusedFileSheet } from '../../components/settings/RefusedFileSheet';
@@ -26,7 +27,6 @@ export function BackupScreen(): ReactNode {
   const { result, isPicking, pickBackup, clearResult } = useBackupPicker();
   const hasRecords = useAppSelector(selectHasRecords);
   const recordCounts = useAppSelector(selectRecordCounts);
-  const spinner = <ActivityIndicator size={22} />;
 
   return (
     <Screen isScrollable header={<AppBar title={t('backup.title')} />}>
@@ -43,19 +43,17 @@ export function BackupScreen(): ReactNode {
 
       <SectionLabel label={t('backup.export.title')} />
       <RowGroup>
-        <ListRow
-          icon="share-variant-outline"
+        <ExportRow
           title={t('backup.export.share')}
-          description={t('backup.export.shareHint')}
-          trailing={activeDestination === 'shareSheet' ? spinner : undefined}
-          onPress={() => exportBackup('shareSheet')}
+          destination="shareSheet"
+          activeDestination={activeDestination}
+          onExport={exportBackup}
         />
-        <ListRow
-          icon="folder-download-outline"
+        <ExportRow
           title={t('backup.export.save')}
-          description={t('backup.export.saveHint')}
-          trailing={activeDestination === 'directory' ? spinner : undefined}
-          onPress={() => exportBackup('directory')}
+          destination="directory"
+          activeDestination={activeDestination}
+          onExport={exportBackup}
         />
       </RowGroup>
       <SecondaryText style={styles.footnote}>
@@ -70,7 +68,7 @@ export function BackupScreen(): ReactNode {
           icon="file-restore-outline"
           title={t('backup.import.pick')}
           description={t('backup.import.pickHint')}
-          trailing={isPicking ? spinner : undefined}
+          trailing={isPicking ? <ActivityIndicator size={22} /> : undefined}
           onPress={pickBackup}
         />
       </RowGroup>

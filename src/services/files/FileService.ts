@@ -11,6 +11,8 @@ export interface TextFile {
   text: string;
 }
 
+export type ExportDestination = 'shareSheet' | 'directory';
+
 export interface FileService {
   /** Resolves to null when the user cancels. Check `sizeBytes` before reading. */
   pickFile: () => Promise<PickedFile | null>;
