@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
-import type { ImportMode } from '../../domain/backup/planImport';
+import type { ImportMode } from '../../domain/backup/planBackupImport';
 import type { ImportPreview } from '../../domain/backup/previewImport';
 import { useBackupFormatters } from '../../hooks/settings/useBackupFormatters';
 import { radius, spacing } from '../../styles/metrics';

@@ -5,7 +5,7 @@ import { useConfirm } from '../../context/DialogContext';
 import { useServices } from '../../context/ServicesContext';
 import { useShowSnackbar } from '../../context/SnackbarContext';
 import { hasRecords, type Backup } from '../../domain/backup/backup';
-import type { ImportMode } from '../../domain/backup/planImport';
+import type { ImportMode } from '../../domain/backup/planBackupImport';
 import { previewImport, type ImportPreview } from '../../domain/backup/previewImport';
 import { importBackup } from '../../store/backupThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
