@@ -13,8 +13,6 @@ import {
 import { AppSnackbar, type SnackbarAction } from '../components/common/AppSnackbar';
 import { useRequiredContext } from './useRequiredContext';
 
-export type { SnackbarAction };
-
 interface SnackbarControls {
   showSnackbar: (message: string, actions?: SnackbarAction[]) => void;
   setBottomOffset: (offset: number) => void;

@@ -1,8 +1,9 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { SnackbarAction } from '../components/common/AppSnackbar';
 import { useServices } from '../context/ServicesContext';
-import { useShowSnackbar, type SnackbarAction } from '../context/SnackbarContext';
+import { useShowSnackbar } from '../context/SnackbarContext';
 import { useActionRunner } from './useActionRunner';
 
 type ShowUndo = (

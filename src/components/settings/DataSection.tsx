@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useBackupFormatters } from '../../hooks/settings/useBackupFormatters';
 import { usePreference } from '../../hooks/usePreference';
+import type { CsvExport } from '../../store/spreadsheetSelectors';
 import { ListRow } from '../common/ListRow';
 import { SectionLabel } from '../common/SectionLabel';
-import { ExportCsvSheet, type CsvExport } from '../spreadsheet/ExportCsvSheet';
+import { ExportCsvSheet } from '../spreadsheet/ExportCsvSheet';
 import { RowGroup } from './RowGroup';
 
 export function DataSection(): ReactNode {

@@ -12,8 +12,6 @@ import { Notice } from '../common/Notice';
 import { SecondaryText } from '../common/SecondaryText';
 import { ExportRow } from '../export/ExportRow';
 
-export type { CsvExport };
-
 const ILLUSTRATION_BY_KIND = { rolls: 'film', gear: 'gear', frames: 'frames' } as const;
 
 interface ExportCsvSheetProps {
