@@ -56,7 +56,7 @@ export function ReviewList({ review, onChangeMatch }: ReviewListProps): ReactNod
   return (
     <CardList
       items={items}
-      getKey={(item) => ('entries' in item ? item.name : `${item.type}:${item.rowNumber}`)}
+      getKey={(item) => ('entries' in item ? item.name : item.key)}
       getItemType={(item) => ('entries' in item ? 'header' : item.type)}
       renderItem={renderItem}
       ListHeaderComponent={<ReviewNotices review={review} />}

@@ -5,7 +5,8 @@ import { isCellError, type CellError, type FilmCsvResult, type SkippedRow } from
 
 export type ReviewSectionName = ReviewRow['status'] | 'skipped';
 
-export type ReviewEntry = { rowNumber: number } & (
+/** `key` is unique, whereas a row with several count columns has one entry for each. */
+export type ReviewEntry = { key: string; rowNumber: number } & (
   | { type: 'film'; row: ReviewRow }
   | { type: 'errors'; errors: [CellError, ...CellError[]] }
   | { type: 'skipped'; row: SkippedRow }
@@ -24,13 +25,28 @@ export function buildReviewSections(
   const listFilmEntries = (name: ReviewRow['status']): ReviewEntry[] =>
     rows
       .filter(({ status }) => status === name)
-      .map((row) => ({ type: 'film', rowNumber: row.source.rowNumber, row }));
+      .map((row, index) => ({
+        type: 'film',
+        key: `${name}:${index}`,
+        rowNumber: row.source.rowNumber,
+        row,
+      }));
   const errorEntries = [...groupBy(errors.filter(isCellError), (error) => error.rowNumber)].map(
-    ([rowNumber, rowErrors]): ReviewEntry => ({ type: 'errors', rowNumber, errors: rowErrors }),
+    ([rowNumber, rowErrors]): ReviewEntry => ({
+      type: 'errors',
+      key: `errors:${rowNumber}`,
+      rowNumber,
+      errors: rowErrors,
+    }),
   );
   const skippedEntries = skippedRows
     .filter(({ reason }) => reason !== 'header')
-    .map((row): ReviewEntry => ({ type: 'skipped', rowNumber: row.rowNumber, row }));
+    .map((row): ReviewEntry => ({
+      type: 'skipped',
+      key: `skipped:${row.rowNumber}`,
+      rowNumber: row.rowNumber,
+      row,
+    }));
 
   const invalidEntries = [...errorEntries, ...listFilmEntries('invalid')].sort(
     (left, right) => left.rowNumber - right.rowNumber,

@@ -69,6 +69,13 @@ it('imports an ambiguous date in the order that the user chooses', async () => {
   expect((await database.readCollection()).rolls).toMatchObject([{ purchasedAt: '2026-03-04' }]);
 });
 
+it('shows one card per format of a row', async () => {
+  await pasteCells('Film,35mm,120\nPortra 400,3,5');
+
+  expect(screen.getByText('×3')).toBeOnTheScreen();
+  expect(screen.getByText('×5')).toBeOnTheScreen();
+});
+
 it('shows the row, column and cause of an error', async () => {
   await pasteCells('Film,Cost\nHP5,€8');
 
