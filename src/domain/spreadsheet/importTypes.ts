@@ -83,7 +83,10 @@ export interface SkippedRow {
   text: string;
 }
 
-/** Each non-empty row is in exactly one of `rows`, `errors` and `skippedRows`. */
+/**
+ * Each non-empty row is in exactly one of `rows`, `errors` and `skippedRows`. With one count column
+ * per format, this applies to each count.
+ */
 export interface FilmCsvResult {
   rows: FilmRow[];
   /** One file error, or one cell error for each cell that keeps its row out of `rows`. */

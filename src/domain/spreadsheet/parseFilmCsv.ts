@@ -28,6 +28,11 @@ function listIgnoredColumns({ header, headerRow, rows }: Table): string[] {
   return [...filledIndexes].map((index) => getColumnLabel(header, index));
 }
 
+/** A row is parsed once per count column, which repeats the errors of its other cells. */
+function deduplicateErrors(errors: FilmCsvResult['errors']): FilmCsvResult['errors'] {
+  return [...new Map(errors.map((error) => [JSON.stringify(error), error])).values()];
+}
+
 /** Parses a CSV or TSV film inventory, and matches its rows against `stocks`. Never throws. */
 export function parseFilmCsv(
   text: string,
@@ -57,6 +62,8 @@ export function parseFilmCsv(
 
   function addRowResult(tableRow: TableRow, rowResult: RowResult): void {
     if ('skipReason' in rowResult) {
+      const isAlreadyListed = result.skippedRows.at(-1)?.rowNumber === tableRow.rowNumber;
+      if (isAlreadyListed) return;
       result.skippedRows.push(createSkippedRow(tableRow, rowResult.skipReason));
       if (rowResult.skipReason === 'title') {
         context.sectionFormat = parseHeadingFormat(tableRow.cells) ?? context.sectionFormat;
@@ -82,5 +89,5 @@ export function parseFilmCsv(
       }
     }
   }
-  return result;
+  return { ...result, errors: deduplicateErrors(result.errors) };
 }

@@ -23,6 +23,18 @@ describe('a file with one count column per format', () => {
     expect(errors).toMatchObject([{ rowNumber: 2, column: '120' }]);
   });
 
+  it('reports an invalid cell that the formats share once', () => {
+    const { errors } = parseCsv('Film,35mm,120,Expiry\nPortra 400,3,5,soon');
+
+    expect(errors).toMatchObject([{ rowNumber: 2, column: 'Expiry' }]);
+  });
+
+  it('lists a total row once', () => {
+    const { skippedRows } = parseCsv('Film,35mm,120\nPortra 400,3,5\nTotal,3,5');
+
+    expect(skippedRows.map(({ reason }) => reason)).toEqual(['header', 'total']);
+  });
+
   it('does not list the count columns as ignored', () => {
     expect(parseCsv('Film,35mm,120,Shop\nPortra 400,3,5,Fair').ignoredColumns).toEqual(['Shop']);
   });
