@@ -2,9 +2,8 @@ import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ThemeProvider } from 'react-native-paper';
 
-import { useServices } from '../../context/ServicesContext';
 import { useCameraPermission } from '../../hooks/camera/useCameraPermission';
-import { useActionRunner } from '../../hooks/useActionRunner';
+import { useOpenSystemSettings } from '../../hooks/useOpenSystemSettings';
 import { darkTheme } from '../../styles/theme';
 import { AppBar, type AppBarAction } from '../common/AppBar';
 import { EmptyState } from '../common/EmptyState';
@@ -30,8 +29,7 @@ export function CameraScreen({
   children,
 }: CameraScreenProps): ReactNode {
   const { t } = useTranslation();
-  const { openSystemSettings } = useServices();
-  const { runAction } = useActionRunner();
+  const openSystemSettings = useOpenSystemSettings();
   const { status, requestPermission } = useCameraPermission();
   const isContentShown = status === 'granted' || !isCameraRequired;
 
@@ -40,7 +38,7 @@ export function CameraScreen({
     denied: {
       label: t('common.openSettings'),
       icon: 'cog-outline',
-      onPress: () => runAction(openSystemSettings, t('tools.camera.settingsFailed')),
+      onPress: openSystemSettings,
     },
   };
 

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useServices } from '../../context/ServicesContext';
 import { REMINDER_DAY_OPTIONS } from '../../domain/settings/settings';
 import { useNotificationPermission } from '../../hooks/settings/useNotificationPermission';
 import { useSettings } from '../../hooks/settings/useSettings';
+import { useOpenSystemSettings } from '../../hooks/useOpenSystemSettings';
 import { useAppSelector } from '../../store/hooks';
 import { selectNeedsReminders } from '../../store/settingsSelectors';
 import { spacing } from '../../styles/metrics';
@@ -17,7 +17,7 @@ import { InfoRow } from './InfoRow';
 
 function PermissionHint(): ReactNode {
   const { t } = useTranslation();
-  const { openSystemSettings } = useServices();
+  const openSystemSettings = useOpenSystemSettings();
   const { permission, requestPermission } = useNotificationPermission();
   const needsReminders = useAppSelector(selectNeedsReminders);
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
-import { useServices } from '../../context/ServicesContext';
 import type { SaveStatus } from '../../hooks/split/useSplitEditor';
+import { useOpenSystemSettings } from '../../hooks/useOpenSystemSettings';
 import { radius, spacing } from '../../styles/metrics';
 import { Notice } from '../common/Notice';
 import { SecondaryText } from '../common/SecondaryText';
@@ -18,7 +18,7 @@ interface SaveProgressProps {
 /** The progress or the outcome of saving the pieces. */
 export function SaveProgress({ status, savedCount, pieceCount }: SaveProgressProps): ReactNode {
   const { t } = useTranslation();
-  const { openSystemSettings } = useServices();
+  const openSystemSettings = useOpenSystemSettings();
   const number = Math.min(savedCount + 1, pieceCount);
 
   switch (status) {

@@ -72,6 +72,7 @@ export const shared = {
     directory: 'Choose where the file goes',
   },
   errors: {
+    settingsFailed: 'Settings did not open. Open them from your home screen.',
     saveFailed: 'Could not save. Nothing was changed. Please try again.',
     preferenceNotSaved: 'This choice could not be stored. It lasts until you close the app.',
     recordMissing: 'That item no longer exists.',

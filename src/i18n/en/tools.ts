@@ -11,7 +11,6 @@ export const tools = {
   camera: {
     continue: 'Continue',
     starting: 'Starting the camera',
-    settingsFailed: 'Settings did not open. Open them from your home screen.',
     notAsked: {
       title: 'This tool uses the camera',
       message: 'Pictures are read on your phone and deleted right after. Nothing is uploaded.',

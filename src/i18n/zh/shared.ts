@@ -71,6 +71,7 @@ export const shared: ChineseStrings<typeof english> = {
     directory: '自己选择保存位置',
   },
   errors: {
+    settingsFailed: '未能打开设置，请从主屏幕打开。',
     saveFailed: '保存失败，数据没有改动，请重试。',
     preferenceNotSaved: '这项选择未能保存，关闭应用后会失效。',
     recordMissing: '这条记录已不存在。',

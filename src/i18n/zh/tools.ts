@@ -14,7 +14,6 @@ export const tools: ChineseStrings<typeof english> = {
   camera: {
     continue: '继续',
     starting: '正在启动相机',
-    settingsFailed: '未能打开设置，请从主屏幕打开。',
     notAsked: {
       title: '此工具需要使用相机',
       message: '照片在本机处理，用完即删，不会上传。',

@@ -110,6 +110,15 @@ describe('the notification hint', () => {
     expect(openSystemSettings).toHaveBeenCalled();
   });
 
+  it('reports system settings that fail to open', async () => {
+    const { openSystemSettings } = await openSettings({}, 'blocked');
+    openSystemSettings.mockRejectedValue(new Error('No activity handles the intent'));
+
+    await pressButton('Open settings');
+
+    expect(screen.getByText(/^Settings did not open/)).toBeOnTheScreen();
+  });
+
   it('disappears once the permission is granted', async () => {
     const { notifications } = await openSettings({}, 'blocked');
     expect(screen.getByText(/Notifications are off/)).toBeOnTheScreen();
