@@ -47,3 +47,10 @@ export const selectInStockGroupsByExpiry = createAppSelector(
     return sortRollGroups(inStockGroups, 'expiry', stocksById);
   },
 );
+
+/** Changes when a roll is added, deleted or changes stage, but not when a reminder is stored. */
+export const selectStageCountKey = createAppSelector([selectRolls], (rolls) => {
+  const counts = { in_stock: 0, loaded: 0, finished: 0, developed: 0 };
+  for (const roll of rolls) counts[roll.stage] += 1;
+  return Object.values(counts).join();
+});

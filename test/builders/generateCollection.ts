@@ -7,6 +7,7 @@ import { subSeconds } from 'date-fns/subSeconds';
 import { filmStocks } from '../../src/catalog/filmCatalog';
 import { gearModels } from '../../src/catalog/gearCatalog';
 import { isOwnedCamera, type Gear } from '../../src/domain/gear/gear';
+import { isFormatMismatch } from '../../src/domain/rolls/rankCameras';
 import type { Roll, RollStage } from '../../src/domain/rolls/roll';
 import type { Settings } from '../../src/domain/settings/settings';
 import { getCalendarDate } from '../../src/utils/dates';
@@ -59,13 +60,15 @@ function drawStage({ drawInteger }: Random): RollStage {
 function generatePurchase(random: Random, cameras: Gear[], now: Date, currency: string): Roll[] {
   const { drawInteger, drawItem } = random;
   const stock = drawItem(filmStocks);
+  const format = drawItem(stock.formats);
+  const fittingCameras = cameras.filter((camera) => !isFormatMismatch(camera, format));
   const stage = drawStage(random);
   const ageDays = drawInteger(30, 1_200);
   const purchase: Partial<Roll> = {
     stage,
     currency,
     stockId: stock.id,
-    format: drawItem(stock.formats),
+    format,
     unitPriceCents: drawInteger(500, 2_800),
     purchasedAt: getCalendarDate(subDays(now, ageDays)),
     createdAt: subDays(now, ageDays).toISOString(),
@@ -76,7 +79,7 @@ function generatePurchase(random: Random, cameras: Gear[], now: Date, currency: 
   return Array.from({ length: drawInteger(1, 5) }, () => {
     if (stage === 'in_stock') return buildRoll(purchase);
     const loadTime = subSeconds(subDays(now, drawInteger(20, ageDays - 1)), drawInteger(0, 36_000));
-    return buildRollInCamera(drawItem(cameras), {
+    return buildRollInCamera(drawItem(fittingCameras.length > 0 ? fittingCameras : cameras), {
       ...purchase,
       loadedAt: loadTime.toISOString(),
       ...(stage !== 'loaded' && { finishedAt: addDays(loadTime, 10).toISOString() }),

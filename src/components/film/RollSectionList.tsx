@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { buildRollSections, type RollSection } from '../../domain/rolls/buildRollSections';
@@ -38,11 +38,13 @@ export function RollSectionList({
   const expiryWindow = useAppSelector(selectExpiryWindow);
   const { rollSectionMode, rollSortOrder } = useAppSelector(selectPreferences);
   const [collapsedKeys, setCollapsedKeys] = useState<string[]>([]);
+  // The search field and the stage control respond first, and the cards follow.
+  const listFilters = useDeferredValue(filters);
 
   const sections = useMemo(() => {
-    const matchingGroups = filterRollGroups(groups, filters, stocksById, expiryWindow);
+    const matchingGroups = filterRollGroups(groups, listFilters, stocksById, expiryWindow);
     return buildRollSections(matchingGroups, rollSectionMode, stocksById);
-  }, [expiryWindow, filters, groups, rollSectionMode, stocksById]);
+  }, [expiryWindow, groups, listFilters, rollSectionMode, stocksById]);
 
   const items = useMemo(
     () =>
@@ -85,7 +87,7 @@ export function RollSectionList({
     <>
       <CardList
         items={items}
-        filterKey={JSON.stringify([filters, rollSectionMode, rollSortOrder])}
+        filterKey={JSON.stringify([listFilters, rollSectionMode, rollSortOrder])}
         getKey={(item) => ('groups' in item ? `section:${item.key}` : item[0].id)}
         getItemType={(item) => ('groups' in item ? 'header' : 'card')}
         renderItem={renderItem}

@@ -68,5 +68,5 @@ export function filterRollGroups(
       (!isUseSoonOnly || shouldUseSoon(roll, expiryWindow))
     );
   });
-  return searchRollGroups(matchingGroups, query, stocksById);
+  return query === '' ? matchingGroups : searchRollGroups(matchingGroups, query, stocksById);
 }

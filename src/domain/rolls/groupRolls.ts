@@ -1,4 +1,5 @@
 import { groupBy } from '../../utils/collections';
+import { memoizeByIdentity } from '../../utils/memoizeByIdentity';
 import type { Roll } from './roll';
 
 /** The rolls of one card: identical in-stock rolls, or one used roll. The first represents it. */
@@ -15,17 +16,7 @@ export function getRollGroupKey(roll: GroupFields): string {
   return `${stockId}|${format}|${expiry}|${unitPriceCents}|${purchasedAt}|${note}`;
 }
 
-// Each change regroups the whole list, and all but the changed rolls are the same objects.
-const keysByRoll = new WeakMap<Roll, string>();
-
-function getCachedGroupKey(roll: Roll): string {
-  let key = keysByRoll.get(roll);
-  if (key === undefined) {
-    key = getRollGroupKey(roll);
-    keysByRoll.set(roll, key);
-  }
-  return key;
-}
+const getCachedGroupKey = memoizeByIdentity(getRollGroupKey);
 
 export function groupRolls(rolls: readonly Roll[]): RollGroup[] {
   const inStockRolls = rolls.filter((roll) => roll.stage === 'in_stock');

@@ -1,4 +1,5 @@
 import { compareAscending, groupBy } from '../../utils/collections';
+import { memoizeByIdentity } from '../../utils/memoizeByIdentity';
 import { compareText } from '../../utils/text';
 import type { Preferences } from '../settings/preferences';
 import { getStock, type StocksById } from '../stocks/stock';
@@ -21,15 +22,13 @@ function sortByKey<Key>(
   return sortedGroups;
 }
 
+const getLatestStepTime = memoizeByIdentity((roll: Roll) =>
+  Date.parse(roll.developedAt ?? roll.finishedAt ?? roll.loadedAt ?? roll.createdAt),
+);
+
 function sortByLatestStep(groups: readonly RollGroup[]): RollGroup[] {
   return groups
-    .map((group) => {
-      const roll = group[0];
-      return {
-        group,
-        time: Date.parse(roll.developedAt ?? roll.finishedAt ?? roll.loadedAt ?? roll.createdAt),
-      };
-    })
+    .map((group) => ({ group, time: getLatestStepTime(group[0]) }))
     .sort((left, right) => right.time - left.time)
     .map(({ group }) => group);
 }

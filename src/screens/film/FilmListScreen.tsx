@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -12,25 +12,21 @@ import { NoRollResults } from '../../components/film/NoRollResults';
 import { RollSectionList } from '../../components/film/RollSectionList';
 import { SelectionAppBar } from '../../components/film/SelectionAppBar';
 import { StockFigures } from '../../components/film/StockFigures';
-import { ROLL_STAGES } from '../../domain/rolls/roll';
 import { useRollFilters } from '../../hooks/film/useRollFilters';
 import { useRollSelection } from '../../hooks/film/useRollSelection';
 import type { TabScreenProps } from '../../navigation/types';
+import { selectStageCountKey } from '../../store/filmSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectRolls } from '../../store/selectors';
 
 export function FilmListScreen(props: TabScreenProps<'Film'>): ReactNode {
   const { navigation } = props;
   const { t } = useTranslation();
-  const rolls = useAppSelector(selectRolls);
+  const isEmpty = useAppSelector((state) => selectRolls(state).length === 0);
   const filterState = useRollFilters(props);
   const selection = useRollSelection();
   const isSelecting = selection.rolls.length > 0;
-  // Unlike `rolls`, this key stays the same when reminders are stored in the background.
-  const stageCountKey = useMemo(
-    () => ROLL_STAGES.map((stage) => rolls.filter((roll) => roll.stage === stage).length).join(),
-    [rolls],
-  );
+  const stageCountKey = useAppSelector(selectStageCountKey);
 
   const addAction = {
     label: t('film.add.title'),
@@ -57,7 +53,7 @@ export function FilmListScreen(props: TabScreenProps<'Film'>): ReactNode {
 
   return (
     <Screen header={header}>
-      {rolls.length === 0 ? (
+      {isEmpty ? (
         <EmptyState
           illustration="film"
           title={t('film.list.emptyTitle')}
