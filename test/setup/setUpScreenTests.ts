@@ -1,3 +1,5 @@
+import { format } from 'node:util';
+
 import { configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
@@ -19,4 +21,17 @@ configure({ asyncUtilTimeout: 3_000 });
 beforeEach(() => {
   jest.useFakeTimers();
   jest.mocked(AppState.addEventListener).mockClear();
+});
+
+// Messages are collected, because the app or React could catch an error thrown by the logger.
+const consoleMessages: string[] = [];
+for (const level of ['error', 'warn'] as const) {
+  console[level] = (...values: unknown[]): void => {
+    consoleMessages.push(`console.${level}: ${format(...values)}`);
+  };
+}
+
+afterEach(() => {
+  const messages = consoleMessages.splice(0);
+  if (messages.length > 0) throw new Error(`Unexpected output:\n${messages.join('\n')}`);
 });
