@@ -43,3 +43,18 @@ test('a loaded camera is renamed, emptied and deleted', async ({ app }) => {
 
   await expect(app.getByRole('button', /^Most expensive: Rolleiflex/)).toBeVisible();
 });
+
+test('a search returns the scrolled model list to its first match', async ({ app }) => {
+  await app.openApp('scenario=empty');
+  await app.openTab('Gear');
+  await app.pressButton('Add gear');
+  await app.pressButton(/^Choose from the catalog/);
+  const firstModel = app.getByText(await app.getByText(/^Nikon /).innerText());
+  await firstModel.hover();
+  await app.page.mouse.wheel(0, 3000);
+  await expect(firstModel).not.toBeInViewport();
+
+  await app.enterText('Brand or model', 'n');
+
+  await expect(firstModel).toBeInViewport();
+});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { GEAR_TYPES } from '../../domain/gear/gearType';
 import type { GearList } from '../../hooks/gear/useGearList';
+import { usePreference } from '../../hooks/usePreference';
 import { AddFab } from '../common/AddFab';
 import { CardList } from '../common/CardList';
 import { EmptyState } from '../common/EmptyState';
@@ -35,7 +36,8 @@ function NoMatches({ list }: { list: GearList }): ReactNode {
 /** The cards of the selected type, or the reason why there are none. */
 export function GearResults({ list, onAdd }: { list: GearList; onAdd: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { type } = list;
+  const [sortOrder] = usePreference('gearSortOrder');
+  const { type, filter } = list;
   const items = list.getMatches(type);
 
   if (items.length === 0 && list.isFiltered) return <NoMatches list={list} />;
@@ -54,7 +56,7 @@ export function GearResults({ list, onAdd }: { list: GearList; onAdd: () => void
   return (
     <>
       <CardList
-        key={type}
+        filterKey={JSON.stringify([type, filter, sortOrder])}
         items={items}
         getKey={(gear) => gear.id}
         renderItem={(gear) => <GearCard gear={gear} />}

@@ -66,7 +66,7 @@ export function GearModelPickerScreen({
         />
       ) : (
         <CardList
-          key={selectedBrand}
+          filterKey={`${selectedBrand} ${query}`}
           items={models}
           getKey={(model) => model.id}
           renderItem={(model) => (
