@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { findDuplicates } from '../../../test/findDuplicates';
 import { getFilmDescription } from '../../catalog/film/descriptions';
 import { filmStocks, findFilmStock } from '../../catalog/filmCatalog';
 import { FILM_PROCESSES, type FilmStock } from '../../catalog/types';
@@ -47,10 +48,6 @@ function getStillStocks(brand: string): FilmStock[] {
 
 function getStockIds(stocks: readonly FilmStock[]): string[] {
   return stocks.map((stock) => stock.id);
-}
-
-function findDuplicates(values: string[]): string[] {
-  return values.filter((value, index) => values.indexOf(value) !== index);
 }
 
 function countNonWhitespaceCharacters(text: string): number {

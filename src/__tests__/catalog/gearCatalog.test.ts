@@ -1,7 +1,9 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
+
 import { z } from 'zod';
 
+import { findDuplicates } from '../../../test/findDuplicates';
 import { gearMakers } from '../../catalog/gear/makers';
 import specLabels from '../../catalog/gear/specLabels.json';
 import { findGearModel, gearModels } from '../../catalog/gearCatalog';
@@ -73,10 +75,6 @@ const gearModelSchema = z.discriminatedUnion('type', [
 
 function getModelsOfType(type: GearType): GearModel[] {
   return gearModels.filter((model) => model.type === type);
-}
-
-function findDuplicates(values: string[]): string[] {
-  return values.filter((value, index) => values.indexOf(value) !== index);
 }
 
 describe('gearModels', () => {

@@ -1,0 +1,3 @@
+export function findDuplicates(values: string[]): string[] {
+  return values.filter((value, index) => values.indexOf(value) !== index);
+}
