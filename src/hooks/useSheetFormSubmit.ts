@@ -1,8 +1,8 @@
-import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { useActionRunner } from './useActionRunner';
-import { useConfirmDiscard } from './useConfirmDiscard';
 import type { FormSubmit } from './useFormSubmit';
+import { useSheetDismissal } from './useSheetDismissal';
 
 /** Like `useFormSubmit`, for a form in a sheet. `dismissSheet` asks before it discards input. */
 export function useSheetFormSubmit<Input extends FieldValues, Output>(
@@ -10,9 +10,8 @@ export function useSheetFormSubmit<Input extends FieldValues, Output>(
   saveValues: (values: Output) => Promise<unknown>,
   closeSheet: () => void,
 ): FormSubmit & { dismissSheet: () => Promise<void> } {
-  const confirmDiscard = useConfirmDiscard();
+  const dismissSheet = useSheetDismissal(form, closeSheet);
   const { runAction, isRunning } = useActionRunner();
-  const { isDirty } = useFormState({ control: form.control });
 
   const saveAndClose = (values: Output): Promise<void> =>
     runAction(async () => {
@@ -25,8 +24,6 @@ export function useSheetFormSubmit<Input extends FieldValues, Output>(
       await form.handleSubmit(saveAndClose)();
     },
     isSaving: isRunning,
-    dismissSheet: async () => {
-      if (!isDirty || (await confirmDiscard())) closeSheet();
-    },
+    dismissSheet,
   };
 }

@@ -8,7 +8,7 @@ import { SecondaryText } from './SecondaryText';
 
 const MAX_INLINE_VALUE_LENGTH = 60;
 
-export interface DetailRow {
+interface DetailRow {
   label: string;
   /** A row with an empty or null value is left out. */
   value: string | null;

@@ -10,7 +10,7 @@ import { DecorativeIcon } from './DecorativeIcon';
 import { ListRow } from './ListRow';
 import { SectionLabel } from './SectionLabel';
 
-export interface MenuSection {
+interface MenuSection {
   title?: string;
   items: { label: string; icon?: string; isChecked?: boolean; onPress: () => void }[];
 }

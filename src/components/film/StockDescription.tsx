@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { PARAGRAPH_SEPARATOR } from '../../catalog/film/descriptions';
 import type { LocalizedText } from '../../catalog/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/selectors';
@@ -19,7 +20,7 @@ export function StockDescription({ description }: { description: LocalizedText }
       <SectionLabel label={t('film.aboutThisFilm')} />
       <Notice message={t('common.aiNotice')} />
       <Card style={styles.card}>
-        {description[language].split('\n\n').map((paragraph) => (
+        {description[language].split(PARAGRAPH_SEPARATOR).map((paragraph) => (
           <Text key={paragraph} selectable variant="bodyLarge" style={styles.paragraph}>
             {paragraph}
           </Text>

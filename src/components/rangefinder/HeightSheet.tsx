@@ -9,6 +9,7 @@ import {
   heightFormSchema,
   type DistanceUnit,
 } from '../../domain/rangefinder/lengths';
+import { useSheetDismissal } from '../../hooks/useSheetDismissal';
 import { AppButton } from '../common/AppButton';
 import { BottomSheet } from '../common/BottomSheet';
 import { TextField } from '../forms/TextField';
@@ -36,12 +37,13 @@ export function HeightSheet({
     onChange(convertToMeters(height, unit));
     onDismiss();
   });
+  const dismissSheet = useSheetDismissal(form, onDismiss);
 
   return (
     <BottomSheet
       title={t('rangefinder.subjectHeight')}
       footer={<AppButton label={t('common.done')} onPress={submitHeight} />}
-      onDismiss={onDismiss}
+      onDismiss={dismissSheet}
     >
       <FormProvider {...form}>
         <TextField

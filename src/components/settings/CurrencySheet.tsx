@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { currencySchema } from '../../domain/fieldSchemas';
 import { useCurrencyChange } from '../../hooks/settings/useCurrencyChange';
+import { useSheetDismissal } from '../../hooks/useSheetDismissal';
 import { AppButton } from '../common/AppButton';
 import { BottomSheet } from '../common/BottomSheet';
 import { ChipGrid } from '../forms/ChipGrid';
@@ -28,12 +29,13 @@ export function CurrencySheet({ currency, onDismiss }: CurrencySheetProps): Reac
     defaultValues: { symbol: currency },
   });
   const submitForm = form.handleSubmit(({ symbol }) => changeCurrency(symbol));
+  const dismissSheet = useSheetDismissal(form, onDismiss);
 
   return (
     <BottomSheet
       title={t('settings.currency.title')}
       footer={<AppButton label={t('common.save')} onPress={submitForm} />}
-      onDismiss={onDismiss}
+      onDismiss={dismissSheet}
     >
       <ChipGrid
         label={t('settings.currency.common')}

@@ -3,6 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { BackHandler } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
+import type { RollFilters } from '../../domain/rolls/filterRollGroups';
 import type { Roll } from '../../domain/rolls/roll';
 import { selectRollGroups } from '../../store/filmSelectors';
 import { useAppSelector } from '../../store/hooks';
@@ -17,10 +18,17 @@ export interface RollSelection {
   clearSelection: () => void;
 }
 
-export function useRollSelection(): RollSelection {
+/** The selection ends when `filters` change, so that an action never includes a hidden card. */
+export function useRollSelection(filters: RollFilters): RollSelection {
   const { playHaptic } = useServices();
   const groups = useAppSelector(selectRollGroups);
   const [cardIds, setCardIds] = useState<readonly string[]>([]);
+  const [selectionFilters, setSelectionFilters] = useState(filters);
+
+  if (filters !== selectionFilters) {
+    setSelectionFilters(filters);
+    setCardIds([]);
+  }
 
   const rolls = useMemo(
     () =>

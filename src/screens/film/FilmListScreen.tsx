@@ -24,7 +24,7 @@ export function FilmListScreen(props: TabScreenProps<'Film'>): ReactNode {
   const { t } = useTranslation();
   const isEmpty = useAppSelector((state) => selectRolls(state).length === 0);
   const filterState = useRollFilters(props);
-  const selection = useRollSelection();
+  const selection = useRollSelection(filterState.filters);
   const isSelecting = selection.rolls.length > 0;
   const stageCountKey = useAppSelector(selectStageCountKey);
 

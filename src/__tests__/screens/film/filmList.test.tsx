@@ -164,6 +164,15 @@ describe('selection', () => {
     expect(screen.getByText(/^Select only finished rolls/)).toBeOnTheScreen();
   });
 
+  it('ends when a search hides the selected card', async () => {
+    await renderApp({ rolls: [portra, gold] });
+    await longPressText('Kodak Portra 400');
+
+    await enterText('Search your film', 'gold');
+
+    expect(screen.getByRole('heading', { name: 'Film' })).toBeOnTheScreen();
+  });
+
   it('deletes every roll of a selected card', async () => {
     const services = await renderApp({ rolls: [buildRoll(), buildRoll(), gold] });
     await longPressText('Kodak Portra 400');

@@ -22,7 +22,7 @@ import rollei from './rollei.json';
 
 type LocalizedParagraphs = Record<keyof LocalizedText, string[]>;
 
-const PARAGRAPH_SEPARATOR = '\n\n';
+export const PARAGRAPH_SEPARATOR = '\n\n';
 
 const paragraphsByStockId: Partial<Record<string, LocalizedParagraphs>> = {
   ...adox,
