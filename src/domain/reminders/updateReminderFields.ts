@@ -1,20 +1,8 @@
 import type { Roll } from '../rolls/roll';
 import { wasReminded, type Reminder } from './planReminders';
 
-function getReminderFields(
-  roll: Roll,
-  reminder: Reminder | undefined,
-  nowInstant: string,
-): Pick<Roll, 'notifId' | 'reminderAt'> {
-  // The expiry differs when the roll was edited after the reminder was planned.
-  const isCovered = reminder?.expiry === roll.expiry;
-  if (isCovered && reminder.status === 'upcoming')
-    return { notifId: reminder.id, reminderAt: reminder.instant };
-
-  // A past instant outlives its reminder, so that undoing a load does not notify again.
-  const deliveredAt = wasReminded(roll, nowInstant) ? roll.reminderAt : null;
-  if (!isCovered) return { notifId: null, reminderAt: deliveredAt };
-  return { notifId: reminder.id, reminderAt: deliveredAt ?? reminder.instant };
+function getRollKey(roll: Roll): string {
+  return `${roll.id} ${roll.expiry}`;
 }
 
 /**
@@ -27,18 +15,36 @@ export function updateReminderFields(
   now: Date,
 ): Roll[] {
   const nowInstant = now.toISOString();
-  const remindersByRollId = new Map<string, Reminder>();
-  for (const reminder of reminders) {
-    for (const roll of reminder.rolls) remindersByRollId.set(roll.id, reminder);
-  }
+  const remindersByExpiry = new Map<string | null, Reminder>(
+    reminders.map((reminder) => [reminder.expiry, reminder]),
+  );
+  // A roll that was saved after its month's notification went out still needs its own.
+  const notifiedRollKeys = new Set(
+    reminders
+      .filter(({ status }) => status !== 'upcoming')
+      .flatMap((reminder) => reminder.rolls.map(getRollKey)),
+  );
 
   const updatedRolls: Roll[] = [];
+  function setFields(roll: Roll, notifId: string | null, reminderAt: string | null): void {
+    if (notifId !== roll.notifId || reminderAt !== roll.reminderAt) {
+      updatedRolls.push({ ...roll, notifId, reminderAt });
+    }
+  }
+
   for (const roll of rolls) {
-    const reminder = remindersByRollId.get(roll.id);
-    if (reminder === undefined && roll.reminderAt === null) continue;
-    const fields = getReminderFields(roll, reminder, nowInstant);
-    if (fields.notifId !== roll.notifId || fields.reminderAt !== roll.reminderAt) {
-      updatedRolls.push({ ...roll, ...fields });
+    const reminder = roll.stage === 'in_stock' ? remindersByExpiry.get(roll.expiry) : undefined;
+    if (reminder?.status === 'upcoming') {
+      setFields(roll, reminder.id, reminder.instant);
+    } else if (reminder && notifiedRollKeys.has(getRollKey(roll))) {
+      setFields(
+        roll,
+        reminder.id,
+        wasReminded(roll, nowInstant) ? roll.reminderAt : reminder.instant,
+      );
+    } else if (roll.reminderAt !== null) {
+      // A past instant outlives its reminder, so that undoing a load does not notify again.
+      setFields(roll, null, wasReminded(roll, nowInstant) ? roll.reminderAt : null);
     }
   }
   return updatedRolls;
