@@ -19,6 +19,8 @@ const ES_MODULE_PACKAGES = [
 /** `.test.ts` files run in plain Node; `.test.tsx` files run with the React Native mocks. */
 module.exports = {
   testTimeout: 120_000,
+  // Each screen test file leaves hundreds of megabytes in its worker.
+  workerIdleMemoryLimit: '600MB',
   projects: [
     {
       displayName: 'logic',
