@@ -92,6 +92,7 @@ export const film = {
     scan: 'Scan expiry date',
     sheetTitle: 'Expiry month',
     decade: 'Decade',
+    decadeOption: '{{year}}s',
     year: 'Year',
     month: 'Month',
     clear: 'No expiry date',

@@ -78,6 +78,7 @@ export const film: ChineseStrings<typeof english> = {
     scan: '拍照识别有效期',
     sheetTitle: '到期月份',
     decade: '年代',
+    decadeOption: '{{year}}',
     year: '年份',
     month: '月份',
     clear: '不填有效期',

@@ -43,7 +43,10 @@ export function ExpiryMonthSheet({ month, onChange, onDismiss }: ExpiryMonthShee
       <ChipGrid
         label={t('film.expiry.decade')}
         columnCount={5}
-        options={[...new Set(years.map(getDecade))].map((value) => ({ value, label: `${value}s` }))}
+        options={[...new Set(years.map(getDecade))].map((value) => ({
+          value,
+          label: t('film.expiry.decadeOption', { year: value }),
+        }))}
         selectedValues={[getDecade(year)]}
         onPress={(decade) => setYear(Math.min(decade + (year % 10), maxYear))}
       />
