@@ -45,6 +45,14 @@ defineScene('import start and refusals', async ({ app, t, captureScreen }) => {
   await captureScreen('import-no-header');
 });
 
+defineScene('import with a count column per format', async ({ app, t, captureScreen }) => {
+  await app.openApp('scenario=empty');
+  await app.pressButton(t('film.list.import'));
+  await app.writeClipboard('Film,35mm,120\nPortra 400,3,5\nHP5,,2');
+  await app.pressButton(t('spreadsheet.start.paste'));
+  await captureScreen('import-format-columns');
+});
+
 defineScene('import and duplicates', async ({ app, t, captureScreen }) => {
   await app.openApp('scenario=empty');
   await app.pressButton(t('film.list.import'));

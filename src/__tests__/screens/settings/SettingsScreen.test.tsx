@@ -78,6 +78,17 @@ describe('the currency', () => {
     expect((await database.readCollection()).settings.currency).toBe('zł');
   });
 
+  it('keeps a typed symbol when discarding is declined', async () => {
+    await openSettings();
+    await pressButton(/^Currency/);
+    await enterText('Or type a symbol', 'kr');
+
+    await pressSheetButton('Close');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Or type a symbol')).toHaveDisplayValue('kr');
+  });
+
   it('refuses a symbol of more than five characters', async () => {
     await openSettings();
 

@@ -71,6 +71,17 @@ it('takes a typed height in feet', async () => {
   expectDistance('15.6 ft');
 });
 
+it('keeps a typed height when discarding is declined', async () => {
+  await renderRangefinder();
+  await pressButton(/Change the subject height/);
+  await enterText('Height in meters', '3');
+
+  await pressButton('Close');
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('Height in meters')).toHaveDisplayValue('3');
+});
+
 it('warns while the phone is tilted', async () => {
   await renderRangefinder();
 
